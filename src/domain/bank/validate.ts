@@ -1,0 +1,67 @@
+import { findInconsistencies, type Inconsistency } from './consistency';
+import { BANK_FORMAT } from './limits';
+import { bankSchema, type Bank } from './schema';
+
+export interface BankProblem {
+  path: PropertyKey[];
+  /** The path for people, with ids for indexes: `questions["use-report"].options`. */
+  place: string;
+  cause: string;
+}
+
+export type BankVerdict =
+  | { kind: 'valid'; bank: Bank }
+  | { kind: 'invalid'; problems: BankProblem[] }
+  | { kind: 'newerFormat' };
+
+function fieldOf(value: unknown, key: PropertyKey): unknown {
+  return typeof value === 'object' && value !== null ? Reflect.get(value, key) : undefined;
+}
+
+function describePlace(file: unknown, path: PropertyKey[]): string {
+  let value = file;
+  let place = '';
+  for (const key of path) {
+    value = fieldOf(value, key);
+    place +=
+      typeof key === 'number'
+        ? `[${JSON.stringify(fieldOf(value, 'id') || key)}]`
+        : `.${String(key)}`;
+  }
+  return place.slice(1) || 'the file';
+}
+
+function refuse(file: unknown, faults: Inconsistency[]): BankVerdict {
+  return {
+    kind: 'invalid',
+    problems: faults.map(({ path, message }) => ({
+      path,
+      place: describePlace(file, path),
+      cause: message,
+    })),
+  };
+}
+
+export function validateBank(file: unknown): BankVerdict {
+  const format = fieldOf(file, 'format');
+  if (typeof format === 'number' && format > BANK_FORMAT) {
+    return { kind: 'newerFormat' };
+  }
+  const parsed = bankSchema.safeParse(file);
+  if (!parsed.success) {
+    return refuse(file, parsed.error.issues);
+  }
+  const faults = findInconsistencies(parsed.data);
+  return faults.length > 0 ? refuse(file, faults) : { kind: 'valid', bank: parsed.data };
+}
+
+export function validateBankText(text: string): BankVerdict {
+  let file: unknown;
+  try {
+    // trim() also drops a byte order mark.
+    file = JSON.parse(text.trim());
+  } catch (error) {
+    return refuse(null, [{ path: [], message: `is not JSON (${String(error)})` }]);
+  }
+  return validateBank(file);
+}
