@@ -1,0 +1,55 @@
+import type * as z from 'zod';
+import type { Provision, Question, Topic } from '../../src/domain/bank/schema';
+import type { Sourced } from './source';
+import type { SourceFolder } from './sourceFolder';
+import { questionSource, topicSource } from './sourceSchema';
+
+const TOPIC_FILE = /^\d+-([a-z\d-]+)\.yaml$/;
+
+export interface Topics {
+  topics: Sourced<Topic>[];
+  questions: Sourced<Question>[];
+}
+
+function toQuestion(
+  { image, options, provision, ...fields }: z.output<typeof questionSource>,
+  number: number,
+  topic: Topic,
+  provisions: Provision[],
+): Question {
+  return {
+    ...fields,
+    categoryId: topic.categoryId,
+    topicId: topic.id,
+    number,
+    imageUrl: image,
+    options: options.map(option => option.text),
+    correctIndex: options.findIndex(option => option.isRight),
+    provisionId: provision,
+    lawRefId: provisions.find(({ id }) => id === provision)?.lawDocId ?? null,
+  };
+}
+
+export function readTopics(folder: SourceFolder, provisions: Provision[]): Topics {
+  const topics: Sourced<Topic>[] = [];
+  const questions: Sourced<Question>[] = [];
+  for (const name of folder.list('topics')) {
+    const id = TOPIC_FILE.exec(name)?.[1];
+    if (!id) {
+      folder.report(`topics/${name}`, 'must be named like 01-topic-id.yaml');
+      continue;
+    }
+    const file = folder.yaml(`topics/${name}`);
+    const heading = file?.read(topicSource);
+    const items = file?.readEach('question', questionSource, 'questions') ?? [];
+    if (heading) {
+      const { title, category, extra } = heading.value;
+      const topic = { id, categoryId: category, title, sortOrder: topics.length + 1, extra };
+      topics.push({ value: topic, source: heading.source });
+      items.forEach(({ value, source }, index) =>
+        questions.push({ value: toQuestion(value, index + 1, topic, provisions), source }),
+      );
+    }
+  }
+  return { topics, questions };
+}

@@ -1,0 +1,67 @@
+import type * as z from 'zod';
+
+export type Path = PropertyKey[];
+
+export interface SourceFile {
+  lineOf(path: Path): number | undefined;
+  report(cause: string, line?: number): void;
+}
+
+/** A part of the bank, with the place that it was read from. */
+export interface Sourced<Value> {
+  value: Value;
+  source: Source;
+}
+
+const KINDS: Record<string, string> = { string: 'text', array: 'a list', object: 'a set of keys' };
+
+/** Zod's own wording speaks of JavaScript's types. */
+const inPlainWords: z.core.$ZodErrorMap = issue => {
+  switch (issue.code) {
+    case 'invalid_type':
+      return issue.input === undefined ? 'is missing' : `must be ${KINDS[issue.expected]}`;
+    case 'unrecognized_keys':
+      return issue.keys.map(key => `unknown key "${key}"`).join(', ');
+    default:
+      return undefined;
+  }
+};
+
+function fieldOf(value: unknown, key: PropertyKey): unknown {
+  return Object(value)[key];
+}
+
+/** A value in a source file. It knows where it stands, so it can say what is wrong there. */
+export class Source {
+  constructor(
+    private readonly file: SourceFile,
+    private readonly value: unknown,
+    private readonly path: Path = [],
+    private readonly subject = '',
+  ) {}
+
+  report(cause: string, field: Path = []): void {
+    const fieldName = field.map(key => (typeof key === 'number' ? `#${key + 1}` : key)).join(' ');
+    this.file.report(
+      [this.subject, fieldName, cause].filter(Boolean).join(': '),
+      this.file.lineOf([...this.path, ...field]),
+    );
+  }
+
+  /** Gives nothing when the value does not fit, after reporting every reason. */
+  read<Value>(schema: z.ZodType<Value>): Sourced<Value> | undefined {
+    const parsed = schema.safeParse(this.value, { error: inPlainWords });
+    parsed.error?.issues.forEach(issue => this.report(issue.message, issue.path));
+    return parsed.success ? { value: parsed.data, source: this } : undefined;
+  }
+
+  /** Reads this list, or the one under `key`, item by item, so that one fault hides no other. */
+  readEach<Value>(noun: string, schema: z.ZodType<Value>, key?: string): Sourced<Value>[] {
+    const list = key ? fieldOf(this.value, key) : this.value;
+    const listPath = key ? [...this.path, key] : this.path;
+    return (Array.isArray(list) ? list : []).flatMap((item: unknown, index) => {
+      const subject = `${noun} ${JSON.stringify(fieldOf(item, 'id') || index + 1)}`;
+      return new Source(this.file, item, [...listPath, index], subject).read(schema) ?? [];
+    });
+  }
+}

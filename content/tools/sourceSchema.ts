@@ -1,0 +1,83 @@
+// The shape of the YAML sources. What their values may be is for the bank's own schema to say.
+import * as z from 'zod';
+
+const text = z.string();
+const optionalText = text.nullable().default(null);
+const wholeNumber = text.regex(/^\d+$/, 'must be a whole number').transform(Number);
+const flag = z.stringbool('must be true or false').default(false);
+
+/** A list whose items are read one by one afterwards. */
+export const listSource = z.array(z.unknown());
+
+export const settingsSource = z.strictObject({
+  id: text,
+  version: wholeNumber,
+  publishedAt: text,
+  lawAsOf: optionalText,
+  examQuestionCount: wholeNumber,
+  examMaxErrors: wholeNumber,
+  examTimeLimitSec: wholeNumber,
+  categories: z.array(z.strictObject({ id: text, title: text })),
+  about: optionalText,
+});
+
+export const topicSource = z.strictObject({
+  title: text,
+  category: optionalText,
+  extra: flag,
+  questions: listSource.min(1, 'are missing'),
+});
+
+const optionSource = z
+  .strictObject({ right: text.optional(), wrong: text.optional() })
+  .refine(option => Object.keys(option).length === 1, 'must have one key, "right" or "wrong"')
+  .transform(({ right, wrong = '' }) => ({ text: right ?? wrong, isRight: right !== undefined }));
+
+const optionsSource = z.array(optionSource).superRefine((options, context) => {
+  const rightCount = options.filter(option => option.isRight).length;
+  if (rightCount !== 1) {
+    context.addIssue(`exactly one must be "right", but ${rightCount} are`);
+  }
+  const wordings = options.map(option => option.text.toLowerCase().replaceAll('ё', 'е'));
+  wordings.forEach((wording, index) => {
+    const first = wordings.indexOf(wording);
+    if (first < index) {
+      context.addIssue({ code: 'custom', path: [index], message: `repeats #${first + 1}` });
+    }
+  });
+});
+
+export const questionSource = z.strictObject({
+  id: text,
+  label: optionalText,
+  text,
+  image: optionalText,
+  options: optionsSource,
+  explanation: text,
+  provision: optionalText,
+  formerAnswer: optionalText,
+  fixedOrder: flag,
+  revision: wholeNumber.default(0),
+});
+
+export const lawDocSource = z.strictObject({
+  id: text,
+  title: text,
+  shortTitle: optionalText,
+  description: text,
+  url: text,
+  officialUrl: optionalText,
+  edition: optionalText,
+  caveat: optionalText,
+});
+
+export const provisionSource = z.strictObject({
+  id: text,
+  citation: text,
+  title: text,
+  summary: text,
+  url: optionalText,
+  mustRead: flag,
+  caveat: optionalText,
+  change: z.strictObject({ since: text, before: text, now: text }).nullable().default(null),
+});

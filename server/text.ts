@@ -1,0 +1,14 @@
+/** `1 question`, `2 questions`. */
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** A heading with its lines indented below it. */
+export function outline(heading: string, lines: string[]): string {
+  return [heading, ...lines.map(line => line.replace(/^/gm, '  '))].join('\n');
+}
+
+/** Drops a byte order mark, and throws on another encoding instead of garbling it. */
+export function decodeUtf8(bytes: Uint8Array): string {
+  return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+}
