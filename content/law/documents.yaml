@@ -22,7 +22,6 @@
   url: https://www.consultant.ru/document/cons_doc_LAW_10699/
   officialUrl: http://pravo.gov.ru/proxy/ips/?docbody=&nd=102041891
   edition: № 63-ФЗ · на 15.08.2026
-  caveat: 'Части 1–5 статьи 222 сверены только с текстом 2023 года: позже они могли измениться.'
 
 - id: koap
   title: Кодекс Российской Федерации об административных правонарушениях
@@ -39,7 +38,6 @@
   url: https://www.consultant.ru/document/cons_doc_LAW_9027/
   officialUrl: http://pravo.gov.ru/proxy/ips/?docbody=&nd=102039276
   edition: № 14-ФЗ · на 10.06.2026
-  caveat: 'Статья 1066 сверена только с текстом 2023 года: позже она могла измениться.'
 
 - id: mpr-477
   title: Приказ Минприроды России «Об утверждении Правил охоты»
