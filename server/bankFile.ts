@@ -34,7 +34,11 @@ export interface ValidBankFile {
   bank: Bank;
 }
 
-export function readBankFile(file: string): ValidBankFile {
+/** The bank that a command's optional FILE argument names. */
+export function readBankArgument([file = BUNDLED_BANK, ...others]: string[]): ValidBankFile {
+  if (others.length > 0) {
+    throw new Error(`Expected one bank file, but got ${others.length + 1}.`);
+  }
   try {
     const bytes = readFileSync(file);
     return { bytes, bank: parseBank(bytes) };
@@ -43,10 +47,11 @@ export function readBankFile(file: string): ValidBankFile {
   }
 }
 
-/** The bank that a command's optional FILE argument names. */
-export function readBankArgument([file = BUNDLED_BANK, ...others]: string[]): ValidBankFile {
-  if (others.length > 0) {
-    throw new Error(`Expected one bank file, but got ${others.length + 1}.`);
-  }
-  return readBankFile(file);
+export function summarise({ bank, bytes }: ValidBankFile): string {
+  return [
+    `version ${bank.version}`,
+    counted(bank.questions.length, 'question'),
+    counted(bank.provisions.length, 'provision'),
+    counted(bytes.length, 'byte'),
+  ].join(', ');
 }

@@ -8,6 +8,11 @@ export function outline(heading: string, lines: string[]): string {
   return [heading, ...lines.map(line => line.replace(/^/gm, '  '))].join('\n');
 }
 
+/** An outline that counts its entries, and is left out when it has none. */
+export function section(title: string, entries: string[]): string[] {
+  return entries.length > 0 ? [outline(`${title} (${entries.length}):`, entries)] : [];
+}
+
 /** Drops a byte order mark, and throws on another encoding instead of garbling it. */
 export function decodeUtf8(bytes: Uint8Array): string {
   return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
