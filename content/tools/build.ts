@@ -1,9 +1,8 @@
 // npm run bank:build -- [--unreleased] [--sources FOLDER] [--out FILE]
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { BUNDLED_BANK, parseBank } from '../../server/bankFile';
+import { BUNDLED_BANK, parseBank, summarise } from '../../server/bankFile';
 import { runCommand } from '../../server/command';
-import { counted } from '../../server/text';
 import { compileBank } from './compileBank';
 import { requireHigherVersion } from './versionGuard';
 
@@ -23,8 +22,5 @@ void runCommand(() => {
     requireHigherVersion(bank, out);
   }
   writeFileSync(out, bytes);
-  console.log(
-    `Wrote ${out}: version ${bank.version}, ${counted(bank.questions.length, 'question')}, ` +
-      `${counted(bank.provisions.length, 'provision')}, ${counted(bytes.length, 'byte')}.`,
-  );
+  console.log(`Wrote ${out}: ${summarise({ bank, bytes })}.`);
 });

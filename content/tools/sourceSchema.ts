@@ -29,9 +29,15 @@ export const topicSource = z.strictObject({
 });
 
 const optionSource = z
-  .strictObject({ right: text.optional(), wrong: text.optional() })
-  .refine(option => Object.keys(option).length === 1, 'must have one key, "right" or "wrong"')
-  .transform(({ right, wrong = '' }) => ({ text: right ?? wrong, isRight: right !== undefined }));
+  .union(
+    [z.strictObject({ right: text }), z.strictObject({ wrong: text })],
+    'must be either "right: text" or "wrong: text"',
+  )
+  .transform(option =>
+    'right' in option
+      ? { text: option.right, isRight: true }
+      : { text: option.wrong, isRight: false },
+  );
 
 const optionsSource = z.array(optionSource).superRefine((options, context) => {
   const rightCount = options.filter(option => option.isRight).length;
