@@ -1,0 +1,8 @@
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name as appName } from './app.json';
+import { startDeviceServices } from './src/services/device/deviceServices';
+
+const services = startDeviceServices();
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);

@@ -1,0 +1,17 @@
+import { captureException, init } from '@sentry/react-native';
+import { crashReportOptions } from '../crashReportOptions';
+import type { CrashReporter } from '../crashReporter';
+
+/** Once started, Sentry also takes unhandled errors, and keeps reports on disk while offline. */
+export function startCrashReporter(dsn: string | undefined): CrashReporter {
+  const options = crashReportOptions(dsn);
+  if (!options) {
+    return { report: () => {} };
+  }
+  init(options);
+  return {
+    report(error, area) {
+      captureException(error, { tags: { area } });
+    },
+  };
+}
