@@ -124,11 +124,17 @@ describe('sound sources', () => {
     );
   });
 
+  test('keep a no-break space beside a number', () => {
+    edit(ARTICLE, 'ст. 24', 'ст.\u00a024');
+    expect(compileBank(root).provisions[0].citation).toBe('ст.\u00a024');
+  });
+
   test.each([
     ['a byte order mark', text => `\ufeff${text}`],
     ['CRLF', text => text.replaceAll('\n', '\r\n')],
     ['trailing spaces', text => text.replaceAll('\n', ' \t\r\n')],
     ['doubled spaces', text => text.replace(/([а-я,]) /g, '$1  ')],
+    ['pasted no-break spaces', text => text.replace(/([а-я]) /g, '$1\u00a0')],
     ['a line indented too far', text => text.replace('а сутки —', ' а сутки —')],
     ['decomposed letters', text => text.normalize('NFD')],
   ])('build the same bytes with %s', (_name, resave) => {

@@ -7,6 +7,8 @@ export type ParsedYaml =
 
 // In a folded block, YAML keeps the breaks around a line that is indented a space too far.
 const BREAK_BY_INDENTED_LINE = /\n(?=[ \t])|(?<=^[ \t].*)\n/gm;
+// A lone no-break space beside a digit is meant, as in "10 000". Any other came with pasted text.
+const STRAY_SPACE = /\s{2,}|\t|(?<!\d)\s(?!\d)/g;
 const ITEM_ID = /^ *- +id: +(\S+)/gm;
 
 /** Evens out what an editor does not show, so that it never counts as a change to the bank. */
@@ -14,7 +16,7 @@ function tidy({ type, value }: Scalar): string {
   const text = String(value);
   return (type === Scalar.BLOCK_FOLDED ? text.replace(BREAK_BY_INDENTED_LINE, ' ') : text)
     .split('\n')
-    .map(line => line.trim().replace(/[ \t]+/g, ' '))
+    .map(line => line.trim().replace(STRAY_SPACE, ' '))
     .join('\n')
     .trim()
     .normalize();
