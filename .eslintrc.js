@@ -52,7 +52,10 @@ module.exports = {
   rules: {
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-duplicates': 'error',
-    'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'never' }],
+    'import/order': [
+      'error',
+      { alphabetize: { order: 'asc', caseInsensitive: true }, 'newlines-between': 'never' },
+    ],
     'no-void': ['error', { allowAsStatement: true }],
   },
   overrides: [

@@ -34,6 +34,8 @@ export interface Services {
   openLink(url: string): Promise<void>;
   /** A language code such as "ru". */
   deviceLanguage: string;
+  /** The text size chosen in the system's settings, where 1 is the default. */
+  fontScale(): number;
   appVersion: string;
   clock: Clock;
   random: Random;

@@ -1,6 +1,6 @@
 import { captureException, init } from '@sentry/react-native';
-import { crashReportOptions } from '../crashReportOptions';
 import type { CrashReporter } from '../crashReporter';
+import { crashReportOptions } from '../crashReportOptions';
 
 /** Once started, Sentry also takes unhandled errors, and keeps reports on disk while offline. */
 export function startCrashReporter(dsn: string | undefined): CrashReporter {

@@ -1,0 +1,71 @@
+import type { Mistake } from '../domain/mistakes';
+import { recheckCutoff } from '../domain/progress';
+import type { Instant } from '../domain/time';
+import type { Database, Statement } from './database';
+import { IS_OFFERED } from './questions';
+import { queryCount, queryCountsBy, queryIds, queryWithIds } from './sql';
+
+const SEEN = `FROM questionProgress p JOIN questions q ON q.id = p.questionId WHERE ${IS_OFFERED}`;
+
+/** The one source of the tile, the list and the round. */
+const MISTAKES = `${SEEN} AND p.isInMistakes = 1`;
+
+export function readMistakes(db: Database, categoryId: string): Promise<Mistake[]> {
+  return db.query(
+    `SELECT q.id, q.text, q.topicId, q.provisionId, q.position, p.correctStreak, p.lastWrongText,
+       p.timesSeen - p.timesCorrect AS misses
+     ${MISTAKES}`,
+    [categoryId],
+  );
+}
+
+export async function readMistakesAmong(db: Database, questionIds: string[]): Promise<string[]> {
+  const rows = await queryWithIds<{ questionId: string }>(
+    db,
+    'SELECT questionId FROM questionProgress WHERE isInMistakes = 1 AND questionId IN',
+    questionIds,
+  );
+  return rows.map(row => row.questionId);
+}
+
+export function countMistakes(db: Database, categoryId: string): Promise<number> {
+  return queryCount(db, MISTAKES, [categoryId]);
+}
+
+export function countHalfCleared(db: Database, categoryId: string): Promise<number> {
+  return queryCount(db, `${MISTAKES} AND p.correctStreak > 0`, [categoryId]);
+}
+
+export function countMistakesBy(
+  db: Database,
+  categoryId: string,
+  column: 'lawRefId' | 'provisionId',
+): Promise<Map<string, number>> {
+  return queryCountsBy(db, `q.${column}`, MISTAKES, [categoryId]);
+}
+
+export function readDueRechecks(db: Database, categoryId: string, now: Instant): Promise<string[]> {
+  return queryIds(db, `SELECT q.id ${SEEN} AND p.clearedAt <= ?`, [categoryId, recheckCutoff(now)]);
+}
+
+export function removeMistake({ id }: Pick<Mistake, 'id'>): Statement[] {
+  const sql =
+    'UPDATE questionProgress SET isInMistakes = 0, correctStreak = 0 WHERE questionId = ?';
+  return [{ sql, params: [id] }];
+}
+
+/** Does nothing to a question that a new miss has already brought back. */
+export function restoreMistake({
+  id,
+  correctStreak,
+}: Pick<Mistake, 'id' | 'correctStreak'>): Statement[] {
+  const sql = `UPDATE questionProgress SET isInMistakes = 1, correctStreak = ?
+    WHERE questionId = ? AND isInMistakes = 0`;
+  return [{ sql, params: [correctStreak, id] }];
+}
+
+export function resetMistakes(): Statement[] {
+  return [
+    { sql: 'UPDATE questionProgress SET isInMistakes = 0, correctStreak = 0, clearedAt = NULL' },
+  ];
+}

@@ -1,0 +1,162 @@
+import { createStore, type StoreApi } from 'zustand';
+import { putAttempt, putPlan, readAttemptInProgress } from '../db/attempts';
+import type { Database } from '../db/database';
+import { readFullQuestion } from '../db/fullQuestion';
+import {
+  endAttempt,
+  openAttempt,
+  overdueEnding,
+  toNextBlank,
+  withPick,
+  type Attempt,
+} from '../domain/attempt';
+import type { BankHeader, Question } from '../domain/bank/schema';
+import type { FullQuestion } from '../domain/question';
+import type { QuizRequest } from '../domain/quizRequest';
+import { drawSeed } from '../domain/random';
+import { advance, type Stopwatch } from '../domain/stopwatch';
+import { toInstant, type Instant } from '../domain/time';
+import { prepareAttemptWrite } from '../services/attemptWrite';
+import { drawQuestions } from '../services/drawQuestions';
+import type { Services } from '../services/services';
+
+/** Leaves room for a late tick, so that a kill costs the clock no more than five seconds. */
+const SAVE_CLOCK_AFTER_MS = 3_500;
+
+export type Presence = 'onScreen' | 'inBackground' | 'closed';
+
+/** The attempt in progress, or the one that has just ended, exactly as it is stored. */
+export interface Sitting {
+  attempt: Attempt;
+  question: FullQuestion;
+}
+
+interface QuizState {
+  sitting: Sitting | null;
+  stopwatch: Stopwatch;
+}
+
+export interface QuizStore extends StoreApi<QuizState> {
+  /** Takes up the attempt that the database has in progress, if any. */
+  load(): Promise<void>;
+  /** Abandons any attempt in progress, then draws. It gives false when there is nothing to ask. */
+  start(request: QuizRequest, categoryId: string, bank: BankHeader): Promise<boolean>;
+  resume(): Promise<void>;
+  pick(question: Question, optionIndex: number): Promise<void>;
+  goTo(position: number): Promise<void>;
+  next(): Promise<void>;
+  finish(): Promise<void>;
+  /** Moves the clock on, saves it now and then, and ends an attempt that is overdue. */
+  tick(): Promise<void>;
+  setPresence(presence: Presence): Promise<void>;
+}
+
+type Change = (attempt: Attempt, now: Instant) => Attempt;
+
+export function createQuizStore(
+  db: Database,
+  { clock, random, newId }: Pick<Services, 'clock' | 'random' | 'newId'>,
+): QuizStore {
+  const store = createStore<QuizState>(() => ({
+    sitting: null,
+    stopwatch: { elapsedMs: 0, readAt: null },
+  }));
+
+  function readQuestionOf(attempt: Attempt): Promise<FullQuestion> {
+    return readFullQuestion(db, attempt.questionIds[attempt.position] ?? '');
+  }
+
+  function seat(sitting: Sitting | null): void {
+    store.setState({
+      sitting,
+      stopwatch: { elapsedMs: sitting?.attempt.elapsedMs ?? 0, readAt: null },
+    });
+  }
+
+  /** Stores a change before anything shows it. Time has the first say; null changes nothing. */
+  async function apply(change: (...args: Parameters<Change>) => Attempt | null): Promise<void> {
+    const { sitting } = store.getState();
+    if (sitting?.attempt.state !== 'inProgress') {
+      return;
+    }
+    const now = toInstant(clock.now());
+    const stopwatch = advance(store.getState().stopwatch, clock.now());
+    store.setState({ stopwatch });
+
+    const timed = { ...sitting.attempt, elapsedMs: stopwatch.elapsedMs };
+    const ending = overdueEnding(timed, now);
+    const changed = ending ? endAttempt(timed, ending, now) : change(timed, now);
+    if (changed) {
+      const [{ attempt, statements }, question] = await Promise.all([
+        prepareAttemptWrite(db, sitting.attempt, changed),
+        changed.position === timed.position ? sitting.question : readQuestionOf(changed),
+      ]);
+      await db.batch(statements);
+      store.setState({ sitting: { attempt, question } });
+    }
+  }
+
+  function act(change: Change): Promise<void> {
+    return db.exclusively(() =>
+      apply((attempt, now) => ({ ...change(attempt, now), lastActionAt: now })),
+    );
+  }
+
+  function saveClockIfAhead(byMs: number): Promise<void> {
+    return db.exclusively(() => {
+      const savedMs = store.getState().sitting?.attempt.elapsedMs ?? 0;
+      return apply(attempt => (attempt.elapsedMs - savedMs > byMs ? attempt : null));
+    });
+  }
+
+  return {
+    ...store,
+
+    load: () =>
+      db.exclusively(async () => {
+        const attempt = await readAttemptInProgress(db);
+        seat(attempt && { attempt, question: await readQuestionOf(attempt) });
+        await apply(() => null);
+      }),
+
+    start: (request, categoryId, bank) =>
+      db.exclusively(async () => {
+        const now = toInstant(clock.now());
+        await apply(attempt => endAttempt(attempt, 'abandoned', now));
+        const questionIds = await drawQuestions(request, { db, bank, categoryId, random, now });
+        if (questionIds.length === 0) {
+          return false;
+        }
+        const seed = drawSeed(random);
+        const attempt = openAttempt(
+          { id: newId(), request, categoryId, questionIds, bank, seed },
+          now,
+        );
+        const question = await readQuestionOf(attempt);
+        await db.batch([...putAttempt(attempt), ...putPlan(attempt)]);
+        seat({ attempt, question });
+        return true;
+      }),
+
+    resume: () => act(attempt => attempt),
+    pick: (question, optionIndex) =>
+      act((attempt, now) => withPick(attempt, question, optionIndex, now)),
+    goTo: position => act(attempt => ({ ...attempt, position })),
+    next: () => act(toNextBlank),
+    finish: () => act((attempt, now) => endAttempt(attempt, 'finished', now)),
+    tick: () => saveClockIfAhead(SAVE_CLOCK_AFTER_MS),
+
+    setPresence(presence) {
+      const { sitting, stopwatch } = store.getState();
+      const isExam = sitting?.attempt.mode === 'exam';
+      const isRunning = presence === 'onScreen' || (presence === 'inBackground' && isExam);
+      const now = clock.now();
+      store.setState({ stopwatch: { ...advance(stopwatch, now), readAt: isRunning ? now : null } });
+      return saveClockIfAhead(0);
+    },
+  };
+}
+
+export function attemptInProgress({ sitting }: QuizState): Attempt | null {
+  return sitting?.attempt.state === 'inProgress' ? sitting.attempt : null;
+}
