@@ -1,0 +1,40 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './src/components/CrashBoundary';
+import { createQueryClient } from './src/hooks/queries/cache';
+import { RuntimeContext } from './src/hooks/runtime';
+import { useI18n } from './src/hooks/useI18n';
+import { useLaunch } from './src/hooks/useLaunch';
+import { Navigation } from './src/navigation/Navigation';
+import { LaunchScreen } from './src/screens/LaunchScreen';
+import type { Services } from './src/services/services';
+import { createSettingsStore } from './src/store/settings';
+import { SystemTheme } from './src/theme/theme';
+
+export function App({ services }: { services: Services }): ReactElement {
+  const [settings] = useState(() => createSettingsStore(services.keyValues));
+  const [queryClient] = useState(createQueryClient);
+  const i18n = useI18n(settings, services.deviceLanguage);
+  const [launch, retry] = useLaunch(services, settings);
+  return (
+    <I18nextProvider i18n={i18n}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <SystemTheme readFontScale={services.fontScale}>
+          <CrashBoundary reporter={services.crashReporter}>
+            {launch.kind === 'ready' ? (
+              <RuntimeContext value={launch.runtime}>
+                <QueryClientProvider client={queryClient}>
+                  <Navigation />
+                </QueryClientProvider>
+              </RuntimeContext>
+            ) : (
+              <LaunchScreen launch={launch} onRetry={retry} />
+            )}
+          </CrashBoundary>
+        </SystemTheme>
+      </SafeAreaProvider>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useBank, useCategoryId, useRuntime } from '../../hooks/runtime';
+import { useSafely } from '../../hooks/useSafely';
+import { layout } from '../../theme/layout';
+import { TappableCard } from '../Card';
+import { RadioRing } from '../RadioRing';
+import { Text } from '../Text';
+
+/** One tap chooses a category and stores the choice. */
+export function CategoryList({ onChosen }: { onChosen?(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { settings } = useRuntime();
+  const { categories } = useBank();
+  const chosenId = useCategoryId();
+  const safely = useSafely();
+
+  async function choose(id: string): Promise<void> {
+    if (await safely(() => settings.save('categoryId', id))) {
+      onChosen?.();
+    }
+  }
+
+  return (
+    <View role="radiogroup" aria-label={t('settings.category')} style={layout.stack}>
+      {categories.map(({ id, title }) => (
+        <TappableCard
+          key={id}
+          testID={`category-${id}`}
+          role="radio"
+          aria-checked={id === chosenId}
+          onPress={() => choose(id)}
+          style={layout.row}
+        >
+          <RadioRing isChosen={id === chosenId} />
+          <Text variant="button" style={layout.fill}>
+            {title}
+          </Text>
+        </TappableCard>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../theme/layout';
+import { TappableCard } from '../Card';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+interface Props {
+  label: string;
+  detail?: string;
+  isChecked: boolean;
+  onChange(isChecked: boolean): void;
+  testID?: string;
+}
+
+export function CheckCard({ label, detail, isChecked, onChange, testID }: Props): ReactElement {
+  return (
+    <TappableCard
+      testID={testID}
+      role="checkbox"
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
+      style={layout.row}
+    >
+      <Icon
+        name={isChecked ? 'boxChecked' : 'box'}
+        color={isChecked ? 'success' : 'outline'}
+        size={24}
+      />
+      <View style={layout.fill}>
+        <Text variant="label">{label}</Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+    </TappableCard>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useBank, useCategory, useRuntime } from '../../hooks/runtime';
+import { useStack } from '../../navigation/routes';
+import { layout } from '../../theme/layout';
+import { useTheme } from '../../theme/theme';
+import { radius, space } from '../../theme/tokens';
+import { TappableCard } from '../Card';
+import { CategoryList } from '../CategoryList';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Sheet } from '../Overlay/Sheet';
+import { Scroll } from '../Screen/Scroll';
+import { Text } from '../Text';
+
+export function CategoryBar(): ReactElement {
+  const { t } = useTranslation();
+  const { overlay } = useRuntime();
+  const { version, publishedAt } = useBank();
+  const { isCramped } = useTheme();
+  const category = useCategory();
+  const stack = useStack();
+
+  const openSwitcher = (): void =>
+    overlay.present(
+      <Sheet title={t('category.title')}>
+        <Scroll>
+          <CategoryList onChosen={overlay.close} />
+        </Scroll>
+      </Sheet>,
+    );
+
+  return (
+    <View style={styles.bar}>
+      <TappableCard
+        testID="switch-category"
+        accessibilityHint={t('category.change')}
+        onPress={openSwitcher}
+        style={[layout.row, styles.switcher]}
+      >
+        {!isCramped && <Icon name="target" size={28} />}
+        <View style={layout.fill}>
+          <Text variant="label">{category?.title}</Text>
+          <Text variant="caption" color="muted">
+            {t('home.bank', { version, date: publishedAt })}
+          </Text>
+        </View>
+        {!isCramped && <Icon name="expand" />}
+      </TappableCard>
+      <IconButton
+        testID="open-settings"
+        icon="settings"
+        label={t('settings.title')}
+        onPress={() => stack.navigate('Settings')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingTop: space.gap },
+  switcher: {
+    flex: 1,
+    gap: space.sm,
+    paddingHorizontal: space.gap,
+    paddingVertical: 6,
+    borderRadius: radius.md,
+  },
+});

@@ -1,0 +1,113 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+import { countQuestions } from '../../domain/question';
+import type { Mode } from '../../domain/quizRequest';
+import type { HomeSummary } from '../../hooks/queries/home';
+import { useResumeQuiz } from '../../hooks/quiz/useResumeQuiz';
+import { useStartQuiz } from '../../hooks/quiz/useStartQuiz';
+import { useBank, useRuntime } from '../../hooks/runtime';
+import { useStack } from '../../navigation/routes';
+import { attemptInProgress } from '../../store/quiz';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Text } from '../Text';
+
+interface StepProps {
+  title: string;
+  children: ReactNode;
+  action: string;
+  onPress(): void;
+  testID?: string;
+}
+
+function Step({ title, children, action, onPress, testID = 'take-step' }: StepProps): ReactElement {
+  return (
+    <Banner>
+      <Text role="heading" variant="heading" color="onBanner">
+        {title}
+      </Text>
+      <Text variant="small" color="onBannerMuted">
+        {children}
+      </Text>
+      <Button testID={testID} label={action} onPress={onPress} />
+    </Banner>
+  );
+}
+
+/** By itself, so that an answer in the quiz above redraws no more of Home than this line. */
+function AnsweredSoFar(): string {
+  const { t } = useTranslation();
+  const attempt = useStore(useRuntime().quiz, attemptInProgress);
+  return attempt ? t('quiz.answered', { part: attempt.answers.size, whole: attempt.total }) : '';
+}
+
+function ResumeStep({ mode, categoryId }: { mode: Mode; categoryId: string }): ReactElement {
+  const { t } = useTranslation();
+  const category = useBank().categories.find(({ id }) => id === categoryId);
+  return (
+    <Step
+      testID="resume"
+      title={t('home.resumeTitle')}
+      action={t('home.resume')}
+      onPress={useResumeQuiz()}
+    >
+      {`${t(`modes.${mode}`)} · ${category?.title}\n`}
+      <AnsweredSoFar />
+    </Step>
+  );
+}
+
+function MistakesStep({ mistakes, halfCleared }: HomeSummary): ReactElement {
+  const { t } = useTranslation();
+  const startQuiz = useStartQuiz();
+  return (
+    <Step
+      title={t('home.mistakesTitle', { count: mistakes })}
+      action={t('home.mistakesAction')}
+      onPress={() => startQuiz({ kind: 'round', scope: { by: 'all' } })}
+    >
+      {halfCleared > 0 ? t('home.halfCleared', { count: halfCleared }) : t('mistakes.rule')}
+    </Step>
+  );
+}
+
+function LearningStep({ stages }: HomeSummary): ReactElement {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const part = stages.reduce((sum, stage) => sum + stage.learnedCount, 0);
+  const whole = countQuestions(stages);
+  return part < whole ? (
+    <Step
+      title={t('home.trainingTitle')}
+      action={t(part > 0 ? 'home.trainingContinue' : 'home.trainingAction')}
+      onPress={() => stack.navigate('Training')}
+    >
+      {t('training.learned', { part, whole })}
+    </Step>
+  ) : (
+    <Step
+      title={t('home.examTitle')}
+      action={t('exam.take')}
+      onPress={() => stack.navigate('ExamSetup')}
+    >
+      {t('home.examMessage')}
+    </Step>
+  );
+}
+
+/** Offers one thing: Resume, else the user's mistakes, else Training, else an exam. */
+export function NextStep({ summary }: { summary: HomeSummary }): ReactElement {
+  const paused = useStore(
+    useRuntime().quiz,
+    useShallow(state => {
+      const attempt = attemptInProgress(state);
+      return attempt && { mode: attempt.mode, categoryId: attempt.categoryId };
+    }),
+  );
+  if (paused) {
+    return <ResumeStep {...paused} />;
+  }
+  return summary.mistakes > 0 ? <MistakesStep {...summary} /> : <LearningStep {...summary} />;
+}

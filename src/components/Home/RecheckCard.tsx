@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStartQuiz } from '../../hooks/quiz/useStartQuiz';
+import { Icon } from '../Icon';
+import { LinkCard } from '../LinkCard';
+import { Text } from '../Text';
+
+export function RecheckCard({ count }: { count: number }): ReactElement {
+  const { t } = useTranslation();
+  const startQuiz = useStartQuiz();
+  return (
+    <LinkCard
+      testID="recheck"
+      leading={<Icon name="recheck" size={24} />}
+      onPress={() => startQuiz({ kind: 'recheck' })}
+    >
+      <Text variant="label">{t('home.recheckTitle')}</Text>
+      <Text variant="caption" color="muted">
+        {t('home.recheckMessage', { count })}
+      </Text>
+    </LinkCard>
+  );
+}

@@ -1,0 +1,77 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ColorName } from '../../theme/colors';
+import type { IconName } from '../../theme/icons';
+import { themedStyles } from '../../theme/theme';
+import { radius, space } from '../../theme/tokens';
+import { TappableCard } from '../Card';
+import { Disc } from '../Disc';
+import { Text } from '../Text';
+
+interface Props {
+  testID: string;
+  label: string;
+  icon: IconName;
+  color: ColorName;
+  /** A tile that counts nothing is disabled, and shows the hint. */
+  count?: number;
+  emptyHint: string;
+  onPress(): void;
+}
+
+export const Tile = memo(
+  ({ label, icon, color, count, emptyHint, ...rest }: Props): ReactElement => {
+    const styles = useStyles();
+    const isEmpty = count === 0;
+    const discColor = isEmpty ? 'discGrey' : color;
+    return (
+      <TappableCard {...rest} disabled={isEmpty} style={styles.tile}>
+        <Disc icon={icon} color={discColor} ink="onDisc" />
+        <View style={styles.words}>
+          <Text variant="tag" color={isEmpty ? 'muted' : 'text'} style={styles.text}>
+            {label}
+          </Text>
+          {isEmpty && (
+            <Text variant="caption" color="muted" style={styles.text}>
+              {emptyHint}
+            </Text>
+          )}
+        </View>
+        {count !== undefined && (
+          <View style={[styles.badge, isEmpty && styles.emptyBadge]}>
+            <Text variant="tag" color={isEmpty ? 'muted' : 'onSelected'}>
+              {count}
+            </Text>
+          </View>
+        )}
+      </TappableCard>
+    );
+  },
+);
+
+const useStyles = themedStyles(({ colors, isCramped }) => ({
+  tile: isCramped
+    ? { width: '100%', flexDirection: 'row', alignItems: 'center' }
+    : {
+        flexBasis: '28%',
+        flexGrow: 1,
+        minHeight: 108,
+        alignItems: 'center',
+        gap: 6,
+        paddingHorizontal: 2,
+        paddingTop: space.md,
+        paddingBottom: space.sm,
+      },
+  words: { flexShrink: 1, flexGrow: isCramped ? 1 : 0, maxWidth: '100%' },
+  text: { textAlign: isCramped ? 'left' : 'center' },
+  badge: {
+    ...(!isCramped && { position: 'absolute', top: 6, right: 6 }),
+    minWidth: 21,
+    alignItems: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.selected,
+  },
+  emptyBadge: { backgroundColor: colors.track },
+}));

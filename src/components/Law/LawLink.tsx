@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { isWebLink, siteName } from '../../domain/link';
+import { useRuntime } from '../../hooks/runtime';
+import { layout } from '../../theme/layout';
+import { size } from '../../theme/tokens';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+interface Props {
+  url: string;
+  isOfficial?: boolean;
+}
+
+/** Every link out of the app. It opens in the system's browser. */
+export function LawLink({ url, isOfficial = false }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { services, connection } = useRuntime();
+  const isOnline = useStore(connection, state => state.isOnline);
+  const [hasFailed, setFailed] = useState(false);
+  const testID = isOfficial ? 'official-link' : 'law-link';
+
+  async function open(): Promise<void> {
+    const isOpened =
+      isWebLink(url) &&
+      (await services.openLink(url).then(
+        () => true,
+        () => false,
+      ));
+    setFailed(!isOpened);
+  }
+
+  if (!isOnline) {
+    return (
+      <View testID={testID} style={[layout.tightRow, styles.offline]}>
+        <Icon name="offline" color="muted" />
+        <Text variant="caption" color="muted" style={layout.fill}>
+          {t('law.offline')}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <>
+      <Button
+        testID={testID}
+        role="link"
+        kind="secondary"
+        isSmall
+        icon="external"
+        label={t(isOfficial ? 'law.openOfficial' : 'law.open', { site: siteName(url) })}
+        onPress={open}
+      />
+      {hasFailed && (
+        <View role="alert" aria-live="polite" style={layout.lines}>
+          <Text variant="caption" color="danger">
+            {t('law.openFailed')}
+          </Text>
+          <Text selectable variant="small">
+            {url}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  offline: { minHeight: size.touch },
+});

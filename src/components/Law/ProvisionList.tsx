@@ -1,0 +1,83 @@
+import { memo, useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { cite, headingOf, referenceTo, type ProvisionInDoc } from '../../domain/law';
+import { useLawMistakes, useReadMarks } from '../../hooks/queries/law';
+import { useStack } from '../../navigation/routes';
+import { layout } from '../../theme/layout';
+import { Heading } from '../Heading';
+import { Icon } from '../Icon';
+import { LinkCard } from '../LinkCard';
+import { List } from '../Screen/List';
+import { Text } from '../Text';
+
+interface RowProps {
+  provision: ProvisionInDoc;
+  caption: string;
+  isRead: boolean;
+  mistakes: number;
+}
+
+const ProvisionRow = memo(({ provision, caption, isRead, mistakes }: RowProps): ReactElement => {
+  const { t } = useTranslation();
+  const stack = useStack();
+  return (
+    <LinkCard
+      testID={`provision-${provision.id}`}
+      onPress={() => stack.navigate('Provision', { provisionId: provision.id })}
+    >
+      <Text variant="caption" color="muted">
+        {caption}
+      </Text>
+      <Text variant="label">{provision.title}</Text>
+      {mistakes > 0 && (
+        <Text variant="tag" color="danger">
+          {t('common.mistakes', { count: mistakes })}
+        </Text>
+      )}
+      {isRead && (
+        <View style={layout.tightRow}>
+          <Icon name="boxChecked" color="success" size={16} />
+          <Text variant="tag" color="success">
+            {t('law.read')}
+          </Text>
+        </View>
+      )}
+    </LinkCard>
+  );
+});
+
+interface Props {
+  provisions: ProvisionInDoc[];
+  /** For the provisions of one document: they go under a heading for each article. */
+  isByArticle?: boolean;
+  header?: ReactElement;
+  footer?: ReactElement;
+  empty?: ReactElement;
+}
+
+export function ProvisionList({ provisions, isByArticle = false, ...rest }: Props): ReactElement {
+  const readIds = useReadMarks().data;
+  const mistakes = useLawMistakes('provisionId').data;
+
+  const renderItem = useCallback(
+    (provision: ProvisionInDoc, index: number) => {
+      const heading = headingOf(provision.citation);
+      const previous = provisions[index - 1];
+      const opensArticle = isByArticle && heading !== headingOf(previous?.citation ?? '');
+      return (
+        <>
+          {opensArticle && <Heading>{heading}</Heading>}
+          <ProvisionRow
+            provision={provision}
+            caption={isByArticle ? provision.citation : cite(referenceTo(provision))}
+            isRead={readIds?.has(provision.id) ?? false}
+            mistakes={mistakes?.get(provision.id) ?? 0}
+          />
+        </>
+      );
+    },
+    [provisions, isByArticle, readIds, mistakes],
+  );
+  return <List {...rest} items={provisions} renderItem={renderItem} firstRows={7} />;
+}

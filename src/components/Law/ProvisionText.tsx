@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shortTitleOf, type ProvisionInDoc } from '../../domain/law';
+import { useReadMarks, useSetReadMark } from '../../hooks/queries/law';
+import { Card } from '../Card';
+import { CheckCard } from '../CheckCard';
+import { Text } from '../Text';
+import { Caveats } from './Caveats';
+import { LawLink } from './LawLink';
+import { ThenAndNow } from './ThenAndNow';
+
+/** One rule in plain words, with its source and its read mark. */
+export function ProvisionText({ provision }: { provision: ProvisionInDoc }): ReactElement {
+  const { t } = useTranslation();
+  const { doc, title, summary, caveat, change, url } = provision;
+  const isRead = useReadMarks().data?.has(provision.id) ?? false;
+  return (
+    <>
+      <Card testID="provision">
+        <Text variant="caption" color="muted">
+          {[`${shortTitleOf(doc)}, ${provision.citation}`, doc.edition].filter(Boolean).join('\n')}
+        </Text>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <Text selectable variant="body">
+          {summary}
+        </Text>
+        <Text variant="caption" color="muted">
+          {t('law.summaryLabel')}
+        </Text>
+        <Caveats texts={[caveat, doc.caveat]} />
+        <LawLink url={url ?? doc.url} />
+      </Card>
+      {change && (
+        <Card>
+          <Text variant="strong">{t('question.lawChanged')}</Text>
+          <ThenAndNow change={change} />
+        </Card>
+      )}
+      <CheckCard
+        testID="read-mark"
+        label={t(isRead ? 'law.read' : 'law.markRead')}
+        isChecked={isRead}
+        onChange={useSetReadMark(provision)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { LawDoc } from '../../domain/bank/schema';
+import { shortTitleOf } from '../../domain/law';
+import { useStack } from '../../navigation/routes';
+import { layout } from '../../theme/layout';
+import { space } from '../../theme/tokens';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { LawLink } from '../Law/LawLink';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+
+interface Props {
+  doc: LawDoc;
+  mistakes?: number;
+}
+
+export function DocumentCard({ doc, mistakes = 0 }: Props): ReactElement {
+  const { t } = useTranslation();
+  const stack = useStack();
+  return (
+    <Card isFlush>
+      <Tappable
+        testID={`document-${doc.id}`}
+        onPress={() => stack.navigate('LawDocument', { docId: doc.id })}
+        style={styles.summary}
+      >
+        <View style={layout.row}>
+          <Text variant="strong" style={layout.fill}>
+            {shortTitleOf(doc)}
+          </Text>
+          <Icon name="forward" color="muted" />
+        </View>
+        <Text variant="small">{doc.description}</Text>
+        <View style={layout.spread}>
+          <Text variant="caption" color="muted" style={layout.shrink}>
+            {doc.edition}
+          </Text>
+          {mistakes > 0 && (
+            <Text variant="tag" color="danger">
+              {t('common.mistakes', { count: mistakes })}
+            </Text>
+          )}
+        </View>
+      </Tappable>
+      <View style={styles.link}>
+        <LawLink url={doc.url} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { padding: space.card, paddingBottom: space.sm, gap: space.xs },
+  link: { padding: space.card, paddingTop: 0, gap: space.sm },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Provision } from '../../domain/bank/schema';
+import { useReadMarks } from '../../hooks/queries/law';
+import { layout } from '../../theme/layout';
+import { Banner } from '../Banner';
+import { ProgressBar } from '../ProgressBar';
+import { Text } from '../Text';
+
+export function ReadingProgress({ mustRead }: { mustRead: Provision[] }): ReactElement {
+  const { t } = useTranslation();
+  const readIds = useReadMarks().data;
+  const part = mustRead.filter(({ id }) => readIds?.has(id)).length;
+  return (
+    <Banner>
+      <View style={layout.spread}>
+        <Text variant="label" color="onBanner" style={layout.shrink}>
+          {t('law.readBeforeExam')}
+        </Text>
+        <Text variant="small" color="onBanner">
+          {t('common.outOf', { part, whole: mustRead.length })}
+        </Text>
+      </View>
+      <ProgressBar share={part / mustRead.length} track="bannerTrack" />
+    </Banner>
+  );
+}

@@ -1,0 +1,40 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LawLibrary } from '../../domain/law';
+import { createLawSearch } from '../../domain/lawSearch';
+import { EmptyState } from '../EmptyState';
+import { ProvisionList } from '../Law/ProvisionList';
+import { DocumentCard } from './DocumentCard';
+
+interface Props {
+  library: LawLibrary;
+  query: string;
+  onClear(): void;
+}
+
+export function SearchView({ library, query, onClear }: Props): ReactElement {
+  const { t } = useTranslation();
+  const search = useMemo(() => createLawSearch(library), [library]);
+  const { docs, provisions } = useMemo(() => search(query), [search, query]);
+  const nothingFound = (
+    <EmptyState
+      icon="noResults"
+      title={t('common.nothingFound')}
+      message={t('law.noMatch')}
+      action={{ label: t('law.showAll'), onPress: onClear }}
+    />
+  );
+  return (
+    <ProvisionList
+      provisions={provisions}
+      footer={
+        <>
+          {docs.map(doc => (
+            <DocumentCard key={doc.id} doc={doc} />
+          ))}
+        </>
+      }
+      empty={docs.length === 0 ? nothingFound : undefined}
+    />
+  );
+}

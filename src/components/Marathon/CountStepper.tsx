@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { layout } from '../../theme/layout';
+import { themedStyles } from '../../theme/theme';
+import { radius, space } from '../../theme/tokens';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+
+const LEAP = 10;
+
+interface Props {
+  count: number;
+  /** May be given any number: the owner of the count clamps it. */
+  onChange(count: number): void;
+}
+
+export function CountStepper({ count, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const disabled = count === 0;
+  const color = disabled ? 'outline' : 'text';
+  const shortcuts = [
+    { id: 'count-less-10', label: `−${LEAP}`, target: count - LEAP },
+    { id: 'count-more-10', label: `+${LEAP}`, target: count + LEAP },
+    { id: 'count-max', label: t('marathon.everything'), target: Infinity },
+  ];
+  return (
+    <>
+      <View style={layout.spread}>
+        <Text variant="label" style={layout.shrink}>
+          {t('marathon.count')}
+        </Text>
+        <View style={layout.tightRow}>
+          <IconButton
+            testID="count-less"
+            icon="minus"
+            color={color}
+            label={t('marathon.fewer')}
+            disabled={disabled}
+            onPress={() => onChange(count - 1)}
+            style={styles.step}
+          />
+          <Text testID="count" aria-live="polite" variant="heading" style={styles.count}>
+            {disabled ? '—' : count}
+          </Text>
+          <IconButton
+            testID="count-more"
+            icon="plus"
+            color={color}
+            label={t('marathon.more')}
+            disabled={disabled}
+            onPress={() => onChange(count + 1)}
+            style={styles.step}
+          />
+        </View>
+      </View>
+      <View style={layout.tightRow}>
+        {shortcuts.map(({ id, label, target }) => (
+          <Button
+            key={id}
+            testID={id}
+            kind="secondary"
+            isSmall
+            label={label}
+            disabled={disabled}
+            onPress={() => onChange(target)}
+            style={layout.grow}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  step: { borderRadius: radius.md, borderWidth: 1, borderColor: colors.line },
+  count: { minWidth: space.xxl, textAlign: 'center' },
+}));

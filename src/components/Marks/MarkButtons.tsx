@@ -1,0 +1,31 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMarks, useSetStar } from '../../hooks/queries/marks';
+import { useRuntime } from '../../hooks/runtime';
+import { IconButton } from '../IconButton';
+import { NoteSheet } from './NoteSheet';
+import { StarButton } from './StarButton';
+
+/** A question's star and note, for a screen's header. */
+export const MarkButtons = memo(({ questionId }: { questionId: string }): ReactElement => {
+  const { t } = useTranslation();
+  const { overlay } = useRuntime();
+  const marks = useMarks().data;
+  const setStar = useSetStar();
+  const hasNote = marks?.notes.has(questionId);
+  return (
+    <>
+      <StarButton
+        isStarred={marks?.starredIds.has(questionId) ?? false}
+        onChange={isStarred => setStar(questionId, isStarred)}
+      />
+      <IconButton
+        testID="note"
+        icon="note"
+        fill={hasNote ? 'mark' : undefined}
+        label={t(hasNote ? 'note.edit' : 'note.add')}
+        onPress={() => overlay.present(<NoteSheet questionId={questionId} />)}
+      />
+    </>
+  );
+});

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { cite, type LawReference } from '../../domain/law';
+import type { MistakeGroup } from '../../domain/mistakes';
+import type { RoundScope } from '../../domain/quizRequest';
+import { useOpenLaw } from '../../hooks/useOpenLaw';
+import { layout } from '../../theme/layout';
+import { useTheme } from '../../theme/theme';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+
+function LawHeading({ law }: { law: LawReference }): ReactElement {
+  const openLaw = useOpenLaw();
+  return (
+    <Tappable testID="law-reference" onPress={() => openLaw(law)} style={layout.tightRow}>
+      <Icon name="law" />
+      <View style={layout.shrink}>
+        <Text variant="label">{cite(law)}</Text>
+        <Text variant="caption" color="muted">
+          {law.provision?.title}
+        </Text>
+      </View>
+      <Icon name="forward" color="muted" size={16} />
+    </Tappable>
+  );
+}
+
+interface Props {
+  group: MistakeGroup;
+  onStart(scope: RoundScope): void;
+}
+
+export function GroupHeading({ group, onStart }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { isCramped } = useTheme();
+  return (
+    <View testID="group" style={isCramped ? layout.lines : layout.row}>
+      <View style={!isCramped && layout.fill}>
+        {group.law ? (
+          <LawHeading law={group.law} />
+        ) : (
+          <Text role="heading" variant="label">
+            {group.topic?.title ?? t('mistakes.noLaw')}
+          </Text>
+        )}
+      </View>
+      <Button
+        testID="start-group"
+        kind="secondary"
+        isSmall
+        label={t('mistakes.startGroup', { size: group.mistakes.length })}
+        onPress={() => onStart(group.scope)}
+      />
+    </View>
+  );
+}

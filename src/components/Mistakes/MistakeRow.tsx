@@ -1,0 +1,88 @@
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Mistake } from '../../domain/mistakes';
+import { rightTextOf } from '../../domain/question';
+import { useQuestion } from '../../hooks/queries/questions';
+import { useStack } from '../../navigation/routes';
+import { layout } from '../../theme/layout';
+import { themedStyles } from '../../theme/theme';
+import { space } from '../../theme/tokens';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Loaded } from '../Loaded';
+import { StreakLine } from '../Streak/StreakLine';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { WrongPick } from './WrongPick';
+
+function RightAnswer({ questionId }: { questionId: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Loaded query={useQuestion(questionId)}>
+      {question => (
+        <Text variant="small" color="success">
+          {t('question.rightAnswerIs', { text: rightTextOf(question) })}
+        </Text>
+      )}
+    </Loaded>
+  );
+}
+
+interface Props {
+  mistake: Mistake;
+  onRemove(mistake: Mistake): void;
+}
+
+export const MistakeRow = memo(({ mistake, onRemove }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const styles = useStyles();
+  const [isRevealed, setRevealed] = useState(false);
+  const { id, text, lastWrongText, correctStreak, misses } = mistake;
+  const toggle = isRevealed ? 'conceal' : 'reveal';
+  return (
+    <Card isFlush testID={`mistake-${id}`}>
+      <Tappable
+        onPress={() => stack.navigate('QuestionDetail', { questionId: id })}
+        style={styles.summary}
+      >
+        <Text variant="label">{text}</Text>
+        {lastWrongText !== null && <WrongPick text={lastWrongText} />}
+        {isRevealed && <RightAnswer questionId={id} />}
+        <StreakLine streak={correctStreak} misses={misses} />
+      </Tappable>
+      <View style={styles.actions}>
+        <Tappable
+          testID="reveal"
+          aria-expanded={isRevealed}
+          onPress={() => setRevealed(!isRevealed)}
+          style={[layout.tightRow, layout.grow]}
+        >
+          <Icon name={toggle} />
+          <Text variant="label" style={layout.shrink}>
+            {t(`mistakes.${toggle}`)}
+          </Text>
+        </Tappable>
+        <IconButton
+          testID="remove"
+          icon="close"
+          color="muted"
+          label={t('mistakes.remove')}
+          onPress={() => onRemove(mistake)}
+        />
+      </View>
+    </Card>
+  );
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+  summary: { padding: space.card, gap: space.sm },
+  actions: {
+    flexDirection: 'row',
+    paddingLeft: space.card,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+}));

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Mistake } from '../../domain/mistakes';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { layout } from '../../theme/layout';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Text } from '../Text';
+
+interface Props {
+  mistake: Mistake;
+  onUndo(mistake: Mistake): void;
+}
+
+/** Stands where a removed mistake was, so that Undo has no deadline to race. */
+export function RemovedRow({ mistake, onUndo }: Props): ReactElement {
+  const { t } = useTranslation();
+  useAnnouncement(t('mistakes.removed'));
+  return (
+    <Card testID={`removed-${mistake.id}`}>
+      <View style={layout.spread}>
+        <Text variant="label" color="muted" style={layout.shrink}>
+          {t('mistakes.removed')}
+        </Text>
+        <Button
+          testID="undo"
+          kind="secondary"
+          isSmall
+          icon="undo"
+          label={t('mistakes.undo')}
+          onPress={() => onUndo(mistake)}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SHORT_ROUND } from '../../domain/mistakes';
+import type { RoundScope } from '../../domain/quizRequest';
+import { layout } from '../../theme/layout';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Text } from '../Text';
+
+interface Props {
+  count: number;
+  onStart(scope: RoundScope): void;
+}
+
+export function RoundCard({ count, onStart }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card testID="round-card" style={layout.stack}>
+      <View accessible style={layout.row}>
+        <Text variant="display">{count}</Text>
+        <View style={layout.fill}>
+          <Text variant="label">{t('mistakes.left', { count })}</Text>
+          <Text variant="caption" color="muted">
+            {t('mistakes.rule')}
+          </Text>
+        </View>
+      </View>
+      <Button testID="start" label={t('mistakes.start')} onPress={() => onStart({ by: 'all' })} />
+      {count > SHORT_ROUND && (
+        <Button
+          testID="start-hardest"
+          kind="secondary"
+          label={t('mistakes.startHardest', { size: SHORT_ROUND })}
+          onPress={() => onStart({ by: 'hardest' })}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../hooks/runtime';
+import { layout } from '../../theme/layout';
+import { PromptDialog } from './PromptDialog';
+import { DismissStack } from './Scrim';
+import { Toast } from './Toast';
+
+const TOAST_BASE_MS = 1_500;
+const TOAST_MS_PER_LETTER = 60;
+
+/**
+ * The app's one Modal: iOS will not present two at once, and hides a toast under one. Standing
+ * above the screens, it also keeps a half-written note open when an exam times out.
+ */
+export function OverlayHost(): ReactNode {
+  const { t } = useTranslation();
+  const { overlay } = useRuntime();
+  const { panel, prompts, toast } = useStore(overlay);
+  const [prompt] = prompts;
+  const [dismissals] = useState<(() => void)[]>([]);
+
+  useEffect(() => {
+    if (toast) {
+      const shownMs = TOAST_BASE_MS + toast.message.length * TOAST_MS_PER_LETTER;
+      const timer = setTimeout(() => overlay.setState({ toast: null }), shownMs);
+      return () => clearTimeout(timer);
+    }
+  }, [toast, overlay]);
+
+  const shownToast = toast && <Toast message={toast.message} />;
+  if (!panel && !prompt) {
+    return shownToast;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={prompt?.title ?? t('app.name')}
+      onRequestClose={() => dismissals.at(-1)?.()}
+    >
+      <DismissStack value={dismissals}>
+        <View aria-hidden={prompt !== undefined} style={layout.fill}>
+          {panel}
+        </View>
+        {prompt && <PromptDialog {...prompt} />}
+      </DismissStack>
+      {shownToast}
+    </Modal>
+  );
+}

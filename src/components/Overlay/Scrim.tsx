@@ -1,0 +1,58 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '../../theme/theme';
+import { space } from '../../theme/tokens';
+
+/** How to dismiss each open layer, the topmost last. The system's Back button uses it. */
+export const DismissStack = createContext<(() => void)[]>([]);
+
+interface Props {
+  align: 'center' | 'flex-end';
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+export function Scrim({ align, onDismiss, children }: Props): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const dismissals = useContext(DismissStack);
+  const dismiss = useEffectEvent(onDismiss);
+  useEffect(() => {
+    const entry = (): void => dismiss();
+    dismissals.push(entry);
+    return () => {
+      dismissals.splice(dismissals.indexOf(entry), 1);
+    };
+  }, [dismissals]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.scrim]}>
+      <View
+        onAccessibilityEscape={onDismiss}
+        style={[styles.stage, { justifyContent: align, paddingTop: top + space.md }]}
+      >
+        <Pressable
+          testID="scrim"
+          aria-hidden
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  scrim: { backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: 'center' },
+}));

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Answer } from '../../domain/attempt';
+import { optionsOf } from '../../domain/options';
+import type { FullQuestion } from '../../domain/question';
+import { useOpenLaw } from '../../hooks/useOpenLaw';
+import { Card } from '../Card';
+import { Notice } from '../Notice';
+import { Scroll } from '../Screen/Scroll';
+import { StreakLine } from '../Streak/StreakLine';
+import { Text } from '../Text';
+import { Explanation } from './Explanation';
+import { Options } from './Options';
+import { QuestionCard } from './QuestionCard';
+
+interface Props {
+  question: FullQuestion;
+  answer?: Answer;
+}
+
+/** A question to read, with its right answer. Looking at it moves no progress. */
+export function SolvedQuestion({ question, answer }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { isInMistakes, correctStreak, timesSeen, timesCorrect } = question.progress;
+  return (
+    <Scroll key={question.id}>
+      {question.retired && <Notice icon="archive">{t('question.archived')}</Notice>}
+      <QuestionCard question={question} />
+      {answer?.chosenIndex === null && <Notice icon="blank">{t('question.leftBlank')}</Notice>}
+      <Options options={optionsOf(question, answer)} />
+      <Explanation question={question} onOpenLaw={useOpenLaw()} />
+      {isInMistakes && (
+        <Card testID="streak">
+          <Text variant="label">{t('streak.inMistakes')}</Text>
+          <StreakLine streak={correctStreak} misses={timesSeen - timesCorrect} />
+        </Card>
+      )}
+    </Scroll>
+  );
+}

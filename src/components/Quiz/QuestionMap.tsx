@@ -1,0 +1,71 @@
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { useRuntime } from '../../hooks/runtime';
+import { useSafely } from '../../hooks/useSafely';
+import { useTheme } from '../../theme/theme';
+import { size, space } from '../../theme/tokens';
+import { CELL_GAP, MapCell } from './MapCell';
+
+const DIGIT_WIDTH = 10;
+
+/** The strip of question numbers. It follows the current question. */
+export const QuestionMap = memo(({ total }: { total: number }): ReactElement => {
+  const { t } = useTranslation();
+  const { quiz } = useRuntime();
+  const { fontScale, columnWidth } = useTheme();
+  const safely = useSafely();
+  const list = useRef<FlatList<number>>(null);
+  const positions = useMemo(() => Array.from({ length: total }, (_, index) => index), [total]);
+
+  const digitsWidth = String(total).length * DIGIT_WIDTH * fontScale;
+  const width = Math.max(size.touch, digitsWidth + space.sm);
+  const step = width + CELL_GAP;
+  const visible = Math.floor((columnWidth - space.md) / step);
+  const firstCellFor = useCallback(
+    (position = 0) => Math.max(0, Math.min(position - Math.floor(visible / 2), total - visible)),
+    [visible, total],
+  );
+  const [initialCell] = useState(() => firstCellFor(quiz.getState().sitting?.attempt.position));
+
+  useEffect(
+    () =>
+      quiz.subscribe(({ sitting }, previous) => {
+        const position = sitting?.attempt.position;
+        if (position !== previous.sitting?.attempt.position) {
+          list.current?.scrollToOffset({ offset: firstCellFor(position) * step, animated: false });
+        }
+      }),
+    [quiz, firstCellFor, step],
+  );
+
+  const goTo = useCallback((position: number) => safely(() => quiz.goTo(position)), [safely, quiz]);
+  const renderCell = useCallback(
+    ({ item }: { item: number }) => <MapCell position={item} width={width} onPress={goTo} />,
+    [width, goTo],
+  );
+
+  return (
+    <FlatList
+      ref={list}
+      horizontal
+      role="navigation"
+      aria-label={t('quiz.map')}
+      data={positions}
+      keyExtractor={String}
+      renderItem={renderCell}
+      getItemLayout={(_, index) => ({ index, length: step, offset: step * index })}
+      initialScrollIndex={initialCell}
+      initialNumToRender={visible + 1}
+      windowSize={2}
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.cells}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, marginBottom: space.gap },
+  cells: { paddingLeft: space.md, paddingRight: space.md - CELL_GAP },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { retryRequest } from '../../domain/attempt';
+import { roundOver } from '../../domain/quizRequest';
+import { questionsWith, type AttemptResult } from '../../domain/result';
+import { useStartQuiz } from '../../hooks/quiz/useStartQuiz';
+import { useStack } from '../../navigation/routes';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { Footer } from '../Screen/Bar';
+
+export function ResultActions({ result }: { result: AttemptResult }): ReactElement {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const startQuiz = useStartQuiz('replace');
+  const { attempt, remainingIds, mistakeCount } = result;
+  const isRound = attempt.mode === 'mistakes';
+  const wrongIds = questionsWith(result, 'wrong').map(({ id }) => id);
+
+  function renderAgain(): ReactNode {
+    if (!isRound) {
+      const kind = wrongIds.length > 0 ? 'secondary' : 'primary';
+      return (
+        <Button
+          testID="retry"
+          kind={kind}
+          label={t('result.retry')}
+          onPress={() => startQuiz(retryRequest(attempt))}
+        />
+      );
+    }
+    if (remainingIds.length > 0) {
+      const label = t('result.nextRound', { left: remainingIds.length });
+      return (
+        <Button
+          testID="next-round"
+          label={label}
+          onPress={() => startQuiz(roundOver(remainingIds))}
+        />
+      );
+    }
+    return (
+      mistakeCount > 0 && (
+        <Button
+          testID="other-mistakes"
+          label={t('result.otherMistakes', { left: mistakeCount })}
+          onPress={() => stack.popTo('Mistakes')}
+        />
+      )
+    );
+  }
+
+  return (
+    <Footer>
+      {!isRound && wrongIds.length > 0 && (
+        <Button
+          testID="work-on-mistakes"
+          label={t('result.workOn', { count: wrongIds.length })}
+          onPress={() => startQuiz(roundOver(wrongIds))}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          testID="go-home"
+          kind="secondary"
+          label={t('result.home')}
+          onPress={() => stack.popTo('Tabs', { screen: 'Home' })}
+        />
+        {renderAgain()}
+      </ButtonRow>
+    </Footer>
+  );
+}

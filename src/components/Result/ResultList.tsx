@@ -1,0 +1,113 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { cite, type LawReference } from '../../domain/law';
+import { STREAK_AFTER } from '../../domain/progress';
+import {
+  lawToReread,
+  outcomesOf,
+  questionsWith,
+  type AnsweredQuestion,
+  type AttemptResult,
+  type Outcome,
+} from '../../domain/result';
+import { useOpenLaw } from '../../hooks/useOpenLaw';
+import { useStack } from '../../navigation/routes';
+import { Card } from '../Card';
+import { Heading } from '../Heading';
+import { Icon } from '../Icon';
+import { LawReferenceButton } from '../Law/LawReferenceButton';
+import { LinkCard } from '../LinkCard';
+import { AllClear } from '../Mistakes/AllClear';
+import { WrongPick } from '../Mistakes/WrongPick';
+import { List } from '../Screen/List';
+import { StreakDots } from '../Streak/StreakDots';
+import { Text } from '../Text';
+import { ScoreCard } from './ScoreCard';
+
+type Item = { id: string } & (
+  | { kind: 'heading'; outcome: Outcome }
+  | { kind: 'question'; question: AnsweredQuestion }
+  | { kind: 'law'; law: LawReference }
+);
+
+function sectionOf(result: AttemptResult, outcome: Outcome): Item[] {
+  const questions = questionsWith(result, outcome);
+  if (questions.length === 0) {
+    return [];
+  }
+  const laws =
+    result.attempt.mode === 'mistakes' && outcome === 'wrong' ? lawToReread(questions) : [];
+  return [
+    { kind: 'heading', id: `heading ${outcome}`, outcome },
+    ...questions.map((question): Item => ({
+      kind: 'question',
+      id: `question ${question.id}`,
+      question,
+    })),
+    ...laws.map((law, index): Item => ({ kind: 'law', id: `law ${index}`, law })),
+  ];
+}
+
+export function ResultList({ result }: { result: AttemptResult }): ReactElement {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const openLaw = useOpenLaw();
+  const { attempt, mistakeCount } = result;
+  const isRound = attempt.mode === 'mistakes';
+  const items = useMemo(
+    () => outcomesOf(result.attempt).flatMap(outcome => sectionOf(result, outcome)),
+    [result],
+  );
+
+  function renderQuestion({ id, text, answer }: AnsweredQuestion): ReactElement {
+    return (
+      <LinkCard
+        testID={`review-${id}`}
+        leading={
+          isRound ? (
+            <StreakDots streak={STREAK_AFTER[answer.effect ?? 'none'] ?? 0} />
+          ) : (
+            <Icon name="wrong" color="danger" size={24} />
+          )
+        }
+        onPress={() => stack.navigate('Review', { attemptId: attempt.id, questionId: id })}
+      >
+        <Text variant="small">{text}</Text>
+        {!answer.isCorrect && <WrongPick text={answer.chosenText} />}
+      </LinkCard>
+    );
+  }
+
+  function renderItem(item: Item): ReactElement {
+    switch (item.kind) {
+      case 'heading':
+        return (
+          <Heading>
+            {isRound ? t(`result.outcomes.${item.outcome}`) : t('result.wrongAnswers')}
+          </Heading>
+        );
+      case 'question':
+        return renderQuestion(item.question);
+      case 'law':
+        return (
+          <LawReferenceButton
+            law={item.law}
+            label={t('result.reread', { citation: cite(item.law) })}
+            onOpen={openLaw}
+          />
+        );
+    }
+  }
+
+  const header = (
+    <>
+      <ScoreCard result={result} />
+      {isRound && mistakeCount === 0 && (
+        <Card>
+          <AllClear />
+        </Card>
+      )}
+    </>
+  );
+  return <List items={items} renderItem={renderItem} header={header} firstRows={4} />;
+}

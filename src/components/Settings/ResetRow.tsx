@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../hooks/runtime';
+import { SettingRow } from './SettingRow';
+
+interface Props {
+  subject: 'statistics' | 'mistakes';
+  reset(): Promise<boolean>;
+}
+
+export function ResetRow({ subject, reset }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { overlay } = useRuntime();
+
+  async function askAndReset(): Promise<void> {
+    const choice = await overlay.ask({
+      icon: 'delete',
+      title: t(`settings.${subject}.title`),
+      message: t(`settings.${subject}.message`),
+      choices: { confirm: t('settings.reset'), dismiss: t('common.cancel') },
+      isDestructive: true,
+    });
+    if (choice === 'confirm' && (await reset())) {
+      overlay.toast(t(`settings.${subject}.done`));
+    }
+  }
+
+  return (
+    <SettingRow
+      testID={`reset-${subject}`}
+      icon={subject}
+      label={t(`settings.${subject}.label`)}
+      onPress={askAndReset}
+    />
+  );
+}

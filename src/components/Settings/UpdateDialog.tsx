@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../hooks/runtime';
+import { useTheme } from '../../theme/theme';
+import { Button } from '../Button';
+import { Dialog } from '../Overlay/Dialog';
+import { ProgressBar } from '../ProgressBar';
+
+export function UpdateDialog(): ReactElement {
+  const { t } = useTranslation();
+  const { update } = useRuntime();
+  const { colors } = useTheme();
+  const { kind = 'checking', share = null } = useStore(update, state => state.step) ?? {};
+  const title = t(`update.steps.${kind}`);
+  return (
+    <Dialog icon="update" title={title} onDismiss={update.cancel}>
+      {share === null ? (
+        <ActivityIndicator aria-label={title} color={colors.text} />
+      ) : (
+        <ProgressBar label={title} share={share} color="success" />
+      )}
+      <Button
+        testID="cancel-update"
+        kind="secondary"
+        label={t('common.cancel')}
+        disabled={kind === 'installing'}
+        onPress={update.cancel}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useBank, useRuntime } from '../../hooks/runtime';
+import { useUpdateCheck } from '../../hooks/useUpdateCheck';
+import { SettingRow } from './SettingRow';
+import { UpdateDialog } from './UpdateDialog';
+
+export function UpdateRow(): ReactElement {
+  const { t } = useTranslation();
+  const { version, publishedAt } = useBank();
+  const checkedAt = useStore(useRuntime().settings, state => state.lastUpdateCheck ?? '');
+  const lines = [
+    t('home.bank', { version, date: publishedAt }),
+    !Number.isNaN(Date.parse(checkedAt)) && t('settings.lastCheck', { date: checkedAt }),
+  ];
+  return (
+    <SettingRow
+      testID="check-updates"
+      icon="update"
+      label={t('settings.checkUpdates')}
+      detail={lines.filter(Boolean).join('\n')}
+      onPress={useUpdateCheck(<UpdateDialog />)}
+    />
+  );
+}

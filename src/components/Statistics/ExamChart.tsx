@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LineChart } from 'react-native-gifted-charts';
+import { percent, type ExamScore } from '../../domain/statistics';
+import { formatDate } from '../../i18n/dates';
+import { layout } from '../../theme/layout';
+import { useTheme } from '../../theme/theme';
+import { space } from '../../theme/tokens';
+import { Text } from '../Text';
+import { ChartFrame } from './ChartFrame';
+import { usePercentAxis } from './usePercentAxis';
+
+/** Closer than this, dots would run together and hide the line. */
+const MIN_DOT_SPACING = 8;
+
+export function ExamChart({ exams }: { exams: ExamScore[] }): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { colors } = useTheme();
+  const axis = usePercentAxis();
+  const scores = exams.map(percent);
+  const margin = exams.length === 1 ? axis.width / 2 : space.gap;
+  const spacing = (axis.width - 2 * margin) / Math.max(1, exams.length - 1);
+  const hasDots = exams.length === 1 || spacing >= MIN_DOT_SPACING;
+  const ends = [...exams.slice(0, 1), ...exams.slice(-1)];
+  const dates = new Set(ends.map(({ finishedAt }) => formatDate(finishedAt, i18n.language)));
+
+  return (
+    <>
+      <Text variant="caption" color="muted">
+        {t('statistics.examSummary', {
+          latest: scores.at(-1) ?? 0,
+          best: Math.max(...scores),
+          passed: exams.filter(exam => exam.passed).length,
+          total: exams.length,
+        })}
+      </Text>
+      <ChartFrame
+        testID="exam-chart"
+        label={t('statistics.examChart', { scores: scores.map(score => `${score}%`).join(', ') })}
+      >
+        <LineChart
+          {...axis}
+          data={exams.map(exam => ({
+            value: percent(exam),
+            dataPointColor: exam.passed ? colors.success : colors.danger,
+          }))}
+          color={colors.text}
+          thickness={hasDots ? 2 : 1}
+          hideDataPoints={!hasDots}
+          dataPointsRadius={4}
+          initialSpacing={margin}
+          spacing={spacing}
+          xAxisLabelsHeight={0}
+          disableScroll
+        />
+      </ChartFrame>
+      <View style={dates.size > 1 && layout.spread}>
+        {[...dates].map(date => (
+          <Text key={date} variant="caption" color="muted" style={layout.centredText}>
+            {date}
+          </Text>
+        ))}
+      </View>
+    </>
+  );
+}

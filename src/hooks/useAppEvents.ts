@@ -1,0 +1,51 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { refresh } from './queries/cache';
+import { useRuntime } from './runtime';
+
+/** Keeps stores and queries in step with the connection, the foreground and the quiz. */
+export function useAppEvents(): void {
+  const { services, connection, quiz, overlay, hasAbandonedAttempt } = useRuntime();
+  const client = useQueryClient();
+  const { t } = useTranslation();
+
+  useEffect(
+    () =>
+      services.watchConnection(isConnected =>
+        connection.setState({ isOnline: isConnected !== false }),
+      ),
+    [services, connection],
+  );
+
+  useEffect(
+    () =>
+      quiz.subscribe(({ sitting }, previous) => {
+        const [before, after] = [previous.sitting?.attempt, sitting?.attempt];
+        const hasMoved = after?.answers !== before?.answers || after?.state !== before?.state;
+        if (after?.id === before?.id && hasMoved) {
+          void refresh(client, 'progress');
+        }
+      }),
+    [quiz, client],
+  );
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        quiz.tick().catch(error => services.crashReporter.report(error, 'storage'));
+        // Re-checks fall due, and date ranges move, while the app is away.
+        void refresh(client, 'progress');
+      }
+    });
+    return () => subscription.remove();
+  }, [quiz, services, client]);
+
+  const tellOfAbandonment = useEffectEvent(() => overlay.toast(t('update.abandoned')));
+  useEffect(() => {
+    if (hasAbandonedAttempt) {
+      tellOfAbandonment();
+    }
+  }, [hasAbandonedAttempt]);
+}

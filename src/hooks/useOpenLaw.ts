@@ -1,0 +1,11 @@
+import type { LawReference } from '../domain/law';
+import { useStack } from '../navigation/routes';
+
+/** Opens the screen of a reference's provision, or of its document when it names none. */
+export function useOpenLaw(): (law: LawReference) => void {
+  const stack = useStack();
+  return ({ docId, provision }) =>
+    provision
+      ? stack.navigate('Provision', { provisionId: provision.id })
+      : stack.navigate('LawDocument', { docId });
+}

@@ -1,0 +1,32 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useMemo, type ReactElement } from 'react';
+import { OverlayHost } from '../components/Overlay/OverlayHost';
+import { catchUp } from '../hooks/queries/cache';
+import { useAppEvents } from '../hooks/useAppEvents';
+import { useTheme } from '../theme/theme';
+import { RootStack } from './RootStack';
+
+export function Navigation(): ReactElement {
+  const client = useQueryClient();
+  const { colors, isDark } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, isDark],
+  );
+  useAppEvents();
+  return (
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onStateChange={() => catchUp(client)}
+    >
+      <RootStack />
+      <OverlayHost />
+    </NavigationContainer>
+  );
+}

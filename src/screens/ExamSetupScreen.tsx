@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { Disc } from '../components/Disc';
+import { Notice } from '../components/Notice';
+import { Screen } from '../components/Screen';
+import { Footer } from '../components/Screen/Bar';
+import { Scroll } from '../components/Screen/Scroll';
+import { Text } from '../components/Text';
+import { useStartQuiz } from '../hooks/quiz/useStartQuiz';
+import { useBank } from '../hooks/runtime';
+import { useDuration } from '../hooks/useDuration';
+import type { IconName } from '../theme/icons';
+import { layout } from '../theme/layout';
+import { useTheme } from '../theme/theme';
+
+interface RuleProps {
+  icon: IconName;
+  rule: string;
+  detail: string;
+}
+
+function Rule({ icon, rule, detail }: RuleProps): ReactElement {
+  const { isCramped } = useTheme();
+  return (
+    <Card accessible style={layout.row}>
+      {!isCramped && <Disc icon={icon} color="discNavy" ink="onDisc" />}
+      <View style={layout.fill}>
+        <Text variant="header">{rule}</Text>
+        <Text variant="small" color="muted">
+          {detail}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+export function ExamSetupScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { examQuestionCount, examMaxErrors, examTimeLimitSec } = useBank();
+  const startQuiz = useStartQuiz('replace');
+  const errors =
+    examMaxErrors > 0
+      ? t('exam.errorsAllowed', { count: examMaxErrors })
+      : t('exam.noErrorsAllowed');
+  return (
+    <Screen title={t('modes.exam')}>
+      <Scroll>
+        <Rule
+          icon="questions"
+          rule={t('common.questions', { count: examQuestionCount })}
+          detail={t('exam.drawn')}
+        />
+        <Rule icon="target" rule={errors} detail={t('exam.blanksAreWrong')} />
+        <Rule icon="exam" rule={useDuration(examTimeLimitSec)} detail={t('exam.timerIsPractice')} />
+        <Notice icon="info">{`${t('exam.wording')}\n\n${t('exam.scope')}`}</Notice>
+      </Scroll>
+      <Footer>
+        <Button
+          testID="start"
+          label={t('exam.start')}
+          onPress={() => startQuiz({ kind: 'exam' })}
+        />
+      </Footer>
+    </Screen>
+  );
+}

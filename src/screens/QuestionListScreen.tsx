@@ -1,0 +1,79 @@
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
+import { EmptyState } from '../components/EmptyState';
+import { Loaded } from '../components/Loaded';
+import { QuestionList } from '../components/QuestionList';
+import { TopicFilter, type Filter } from '../components/QuestionList/TopicFilter';
+import { Screen } from '../components/Screen';
+import { Toolbar } from '../components/Screen/Bar';
+import { SearchBox } from '../components/SearchBox';
+import { Text } from '../components/Text';
+import type { ListedQuestion } from '../domain/question';
+import { wordMatcher } from '../domain/search';
+import { useArchive, useCatalogue, type Catalogue } from '../hooks/queries/questions';
+
+function Browser({ topics, questions }: Catalogue): ReactElement {
+  const { t } = useTranslation();
+  const archive = useArchive().data;
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<Filter>('all');
+
+  const found = useMemo(() => {
+    const topic = topics.find(({ id }) => filter === `topic-${id}`);
+    const matches = wordMatcher(query);
+    const pool = filter === 'archived' ? (archive ?? []) : questions;
+    return pool.filter(
+      ({ topicId, searchText }) => (!topic || topicId === topic.id) && matches(searchText),
+    );
+  }, [topics, questions, archive, filter, query]);
+
+  const list = useRef<FlatList<ListedQuestion>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter, query]);
+
+  const hasArchive = Boolean(archive?.length);
+  // The topic goes first, since the words may well be found in another.
+  const clear = {
+    testID: 'clear-filter',
+    label: t('questions.clearFilter'),
+    onPress: () => (filter === 'all' ? setQuery('') : setFilter('all')),
+  };
+  const empty =
+    filter === 'archived' && !hasArchive ? (
+      <EmptyState
+        icon="archive"
+        title={t('common.nothingYet')}
+        message={t('questions.archiveEmpty')}
+        action={clear}
+      />
+    ) : (
+      <EmptyState
+        icon="noResults"
+        title={t('common.nothingFound')}
+        message={t('questions.noMatch')}
+        action={clear}
+      />
+    );
+
+  return (
+    <>
+      <Toolbar>
+        <SearchBox label={t('questions.search')} query={query} onChange={setQuery} />
+        <TopicFilter topics={topics} hasArchive={hasArchive} filter={filter} onChange={setFilter} />
+        <Text testID="found" aria-live="polite" variant="caption" color="muted">
+          {t('common.questions', { count: found.length })}
+        </Text>
+      </Toolbar>
+      <QuestionList ref={list} questions={found} empty={empty} />
+    </>
+  );
+}
+
+export function QuestionListScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('tabs.Questions')}>
+      <Loaded query={useCatalogue()}>{catalogue => <Browser {...catalogue} />}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Database from 'lucide-react-native/icons/database';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Flag from 'lucide-react-native/icons/flag';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import House from 'lucide-react-native/icons/house';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Info from 'lucide-react-native/icons/info';
+import Layers from 'lucide-react-native/icons/layers';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Minus from 'lucide-react-native/icons/minus';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import Route from 'lucide-react-native/icons/route';
+import Scale from 'lucide-react-native/icons/scale';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Settings from 'lucide-react-native/icons/settings';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import Star from 'lucide-react-native/icons/star';
+import Target from 'lucide-react-native/icons/target';
+import Timer from 'lucide-react-native/icons/timer';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import X from 'lucide-react-native/icons/x';
+
+/** Icons by what they mean here. */
+export const icons = {
+  archive: Archive,
+  back: ChevronLeft,
+  bank: Database,
+  blank: CircleDashed,
+  box: Square,
+  boxChecked: SquareCheck,
+  celebrate: PartyPopper,
+  check: Check,
+  close: X,
+  conceal: EyeOff,
+  delete: Trash,
+  exam: Timer,
+  expand: ChevronDown,
+  external: ExternalLink,
+  finish: Flag,
+  forward: ChevronRight,
+  home: House,
+  info: Info,
+  law: Scale,
+  marathon: Route,
+  minus: Minus,
+  mistakes: RotateCcw,
+  noImage: ImageOff,
+  noResults: SearchX,
+  note: NotebookPen,
+  offline: WifiOff,
+  pause: CirclePause,
+  plus: Plus,
+  questions: ListChecks,
+  recheck: RotateCcwClock,
+  reveal: Eye,
+  right: CircleCheck,
+  search: Search,
+  settings: Settings,
+  star: Star,
+  statistics: ChartLine,
+  target: Target,
+  topics: Layers,
+  training: GraduationCap,
+  undo: Undo2,
+  update: RefreshCw,
+  warning: TriangleAlert,
+  wrong: CircleX,
+} as const;
+
+export type IconName = keyof typeof icons;
