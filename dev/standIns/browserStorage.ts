@@ -1,0 +1,9 @@
+import type { KeyValueStorage } from '../../src/services/services';
+
+export function createBrowserStorage(name: string): KeyValueStorage {
+  return {
+    getItem: async key => localStorage.getItem(`${name}/${key}`),
+    setItem: async (key, value) => localStorage.setItem(`${name}/${key}`, value),
+    removeItem: async key => localStorage.removeItem(`${name}/${key}`),
+  };
+}
