@@ -48,6 +48,7 @@ module.exports = {
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
   env: { es2022: true },
+  settings: { 'import/ignore': ['node_modules'] },
   ignorePatterns: ['android', 'ios', '/build', 'test-results', '!.*.js'],
   rules: {
     'import/no-cycle': ['error', { ignoreExternal: true }],
@@ -75,6 +76,10 @@ module.exports = {
         '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
         '@typescript-eslint/no-explicit-any': 'error',
         '@typescript-eslint/no-non-null-assertion': 'error',
+        '@typescript-eslint/no-unused-vars': [
+          'error',
+          { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+        ],
       },
     },
     {

@@ -1,9 +1,15 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
+
 module.exports = api => ({
   presets: [
     [
       'module:@react-native/babel-preset',
-      // The preview leaves imports to Metro, which loads each module on first use.
-      { disableImportExportTransform: api.caller(caller => caller?.platform === 'web') },
+      {
+        // Lets every module share Babel's helpers, where each would otherwise carry copies.
+        enableBabelRuntime: runtimeVersion,
+        // The preview leaves imports to Metro, which loads each module on first use.
+        disableImportExportTransform: api.caller(caller => caller?.platform === 'web'),
+      },
     ],
   ],
   // zod re-exports whole namespaces, which the preset does not transform.

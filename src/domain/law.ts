@@ -37,11 +37,18 @@ export function changesNewestFirst(provisions: ProvisionInDoc[]): ChangedProvisi
     .sort((a, b) => Date.parse(b.change.since) - Date.parse(a.change.since));
 }
 
+const SUBDIVISION = /,\s*([а-я].*)/;
+
 /** The article that a citation names, as a title: "ст. 6, п. 3" gives «Статья 6». */
 export function headingOf(citation: string): string {
-  const heading = citation
-    .replace(/,\s*[а-я].*/, '')
+  const article = citation.replace(SUBDIVISION, '');
+  const heading = article
     .replace(/^ст\./, 'статья')
-    .replace(/^п\./, citation.includes(',') ? 'пункты' : 'пункт');
+    .replace(/^п\./, article.includes(',') ? 'пункты' : 'пункт');
   return heading.charAt(0).toUpperCase() + heading.slice(1);
+}
+
+/** What a citation adds to its article, if anything: "ст. 6, п. 3" gives "п. 3". */
+export function subdivisionOf(citation: string): string {
+  return SUBDIVISION.exec(citation)?.[1] ?? '';
 }

@@ -7,6 +7,10 @@ export function toInstant(epochMs: number): Instant {
   return new Date(epochMs).toISOString();
 }
 
+export function isInstant(text: string | null): text is Instant {
+  return text !== null && new Date(text).toJSON() === text;
+}
+
 export function hoursBefore(instant: Instant, hours: number): Instant {
   return moment.utc(Date.parse(instant)).subtract(hours, 'hours').toISOString();
 }

@@ -41,16 +41,17 @@ export async function fetchUpdate(
   api: BankApi,
   { installedVersion, signal, onProgress }: FetchOptions,
 ): Promise<FetchedUpdate> {
+  let manifest: BankManifest | undefined;
   try {
-    const manifest = await api.getLatest(signal);
-    if (manifest.version <= installedVersion) {
+    manifest = await api.getLatest(signal);
+    const { version, size, downloadUrl } = manifest;
+    if (version <= installedVersion) {
       return { kind: 'upToDate' };
     }
-    const { size, downloadUrl } = manifest;
     const showBytes = (bytes: number): void => onProgress(size && Math.min(1, bytes / size));
     showBytes(0);
     return verify(manifest, await api.download(downloadUrl, { signal, onProgress: showBytes }));
   } catch (cause) {
-    return { kind: cause instanceof OversizeError ? 'damaged' : 'unreachable', cause };
+    return { kind: manifest && cause instanceof OversizeError ? 'damaged' : 'unreachable', cause };
   }
 }

@@ -30,7 +30,7 @@ export const lightColors = {
   discOrange: '#EF6C00',
   discBlue: '#1976D2',
   discRed: '#C62828',
-  discAmber: '#B7791F',
+  discAmber: '#A16207',
   discGreen: '#2E7D32',
   discGrey: '#949494',
   onDisc: '#FFFFFF',

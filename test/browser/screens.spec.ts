@@ -83,7 +83,7 @@ for (const [look, { address, ...options }] of Object.entries(LOOKS)) {
       await app.tap('note-save', 'back');
       await app.pass(5000);
       await inspect(app, 'core-leave', app.id('dialog'));
-      await app.tap('alternative');
+      await app.tap('confirm');
       await inspect(app, 'core-resume', app.id('resume'));
       await app.tap('resume');
       await app.play('++-++-+');

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
-import { themedStyles } from '../../theme/theme';
+import { themedStyles, useTheme } from '../../theme/theme';
 import { radius, space } from '../../theme/tokens';
 import { TappableCard } from '../Card';
 import { Disc } from '../Disc';
@@ -21,6 +21,7 @@ interface Props {
 
 export const Tile = memo(
   ({ label, icon, color, count, emptyHint, ...rest }: Props): ReactElement => {
+    const { colors } = useTheme();
     const styles = useStyles();
     const isEmpty = count === 0;
     const discColor = isEmpty ? 'discGrey' : color;
@@ -38,8 +39,8 @@ export const Tile = memo(
           )}
         </View>
         {count !== undefined && (
-          <View style={[styles.badge, isEmpty && styles.emptyBadge]}>
-            <Text variant="tag" color={isEmpty ? 'muted' : 'onSelected'}>
+          <View style={[styles.badge, { backgroundColor: colors[isEmpty ? 'track' : color] }]}>
+            <Text variant="tag" color={isEmpty ? 'muted' : 'onDisc'}>
               {count}
             </Text>
           </View>
@@ -49,7 +50,7 @@ export const Tile = memo(
   },
 );
 
-const useStyles = themedStyles(({ colors, isCramped }) => ({
+const useStyles = themedStyles(({ isCramped }) => ({
   tile: isCramped
     ? { width: '100%', flexDirection: 'row', alignItems: 'center' }
     : {
@@ -71,7 +72,5 @@ const useStyles = themedStyles(({ colors, isCramped }) => ({
     paddingHorizontal: 6,
     paddingVertical: 2,
     borderRadius: radius.round,
-    backgroundColor: colors.selected,
   },
-  emptyBadge: { backgroundColor: colors.track },
 }));

@@ -1,7 +1,7 @@
 import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { cite, headingOf, referenceTo, type ProvisionInDoc } from '../../domain/law';
+import { cite, headingOf, referenceTo, subdivisionOf, type ProvisionInDoc } from '../../domain/law';
 import { useLawMistakes, useReadMarks } from '../../hooks/queries/law';
 import { useStack } from '../../navigation/routes';
 import { layout } from '../../theme/layout';
@@ -26,9 +26,11 @@ const ProvisionRow = memo(({ provision, caption, isRead, mistakes }: RowProps): 
       testID={`provision-${provision.id}`}
       onPress={() => stack.navigate('Provision', { provisionId: provision.id })}
     >
-      <Text variant="caption" color="muted">
-        {caption}
-      </Text>
+      {caption !== '' && (
+        <Text variant="caption" color="muted">
+          {caption}
+        </Text>
+      )}
       <Text variant="label">{provision.title}</Text>
       {mistakes > 0 && (
         <Text variant="tag" color="danger">
@@ -70,7 +72,7 @@ export function ProvisionList({ provisions, isByArticle = false, ...rest }: Prop
           {opensArticle && <Heading>{heading}</Heading>}
           <ProvisionRow
             provision={provision}
-            caption={isByArticle ? provision.citation : cite(referenceTo(provision))}
+            caption={isByArticle ? subdivisionOf(provision.citation) : cite(referenceTo(provision))}
             isRead={readIds?.has(provision.id) ?? false}
             mistakes={mistakes?.get(provision.id) ?? 0}
           />

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shortTitleOf, type ProvisionInDoc } from '../../domain/law';
+import { cite, referenceTo, type ProvisionInDoc } from '../../domain/law';
 import { useReadMarks, useSetReadMark } from '../../hooks/queries/law';
 import { Card } from '../Card';
 import { CheckCard } from '../CheckCard';
 import { Text } from '../Text';
 import { Caveats } from './Caveats';
 import { LawLink } from './LawLink';
+import { Summary } from './Summary';
 import { ThenAndNow } from './ThenAndNow';
 
 /** One rule in plain words, with its source and its read mark. */
@@ -18,14 +19,12 @@ export function ProvisionText({ provision }: { provision: ProvisionInDoc }): Rea
     <>
       <Card testID="provision">
         <Text variant="caption" color="muted">
-          {[`${shortTitleOf(doc)}, ${provision.citation}`, doc.edition].filter(Boolean).join('\n')}
+          {[cite(referenceTo(provision)), doc.edition].filter(Boolean).join('\n')}
         </Text>
         <Text role="heading" variant="heading">
           {title}
         </Text>
-        <Text selectable variant="body">
-          {summary}
-        </Text>
+        <Summary text={summary} />
         <Text variant="caption" color="muted">
           {t('law.summaryLabel')}
         </Text>

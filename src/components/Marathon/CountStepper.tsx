@@ -43,7 +43,7 @@ export function CountStepper({ count, onChange }: Props): ReactElement {
             style={styles.step}
           />
           <Text testID="count" aria-live="polite" variant="heading" style={styles.count}>
-            {disabled ? '—' : count}
+            {count}
           </Text>
           <IconButton
             testID="count-more"

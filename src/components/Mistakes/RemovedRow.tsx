@@ -28,6 +28,7 @@ export function RemovedRow({ mistake, onUndo }: Props): ReactElement {
           kind="secondary"
           isSmall
           icon="undo"
+          accessibilityHint={mistake.text}
           label={t('mistakes.undo')}
           onPress={() => onUndo(mistake)}
         />

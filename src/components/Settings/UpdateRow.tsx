@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { isInstant } from '../../domain/time';
 import { useBank, useRuntime } from '../../hooks/runtime';
 import { useUpdateCheck } from '../../hooks/useUpdateCheck';
 import { SettingRow } from './SettingRow';
@@ -9,10 +10,10 @@ import { UpdateDialog } from './UpdateDialog';
 export function UpdateRow(): ReactElement {
   const { t } = useTranslation();
   const { version, publishedAt } = useBank();
-  const checkedAt = useStore(useRuntime().settings, state => state.lastUpdateCheck ?? '');
+  const checkedAt = useStore(useRuntime().settings, state => state.lastUpdateCheck);
   const lines = [
     t('home.bank', { version, date: publishedAt }),
-    !Number.isNaN(Date.parse(checkedAt)) && t('settings.lastCheck', { date: checkedAt }),
+    isInstant(checkedAt) && t('settings.lastCheck', { date: checkedAt }),
   ];
   return (
     <SettingRow

@@ -1,4 +1,5 @@
-import * as z from 'zod';
+// Zod's v3 edition, because Metro cannot shake the 450 KB that v4 would add to the app.
+import * as z from 'zod/v3';
 import { isWebLink } from '../link';
 import { BANK_LIMITS } from './limits';
 
@@ -9,14 +10,11 @@ function filled(maxLength: number): z.ZodString {
 }
 
 /** A field that a file may leave out or set to null. */
-function optional<Schema extends z.ZodType, Fallback extends z.output<Schema> | null>(
-  schema: Schema,
+function optional<Output, Input, Fallback extends Output | null>(
+  schema: z.ZodType<Output, z.ZodTypeDef, Input>,
   fallback: Fallback,
-): z.ZodPipe<
-  z.ZodOptional<z.ZodNullable<Schema>>,
-  z.ZodType<z.output<Schema> | (Fallback & null)>
-> {
-  return schema.nullish().transform(value => value ?? (fallback as z.output<Schema>));
+): z.ZodType<Output | (Fallback & null), z.ZodTypeDef, Input | null | undefined> {
+  return schema.nullish().transform(value => value ?? (fallback as Output));
 }
 
 function decodedBytes(dataUrl: string): number {
@@ -27,22 +25,30 @@ function decodedBytes(dataUrl: string): number {
 const id = filled(idLength);
 const text = filled(textLength);
 const link = text.refine(isWebLink, 'is not an http or https link');
-const isoDate = z.union(
-  [z.iso.date(), z.iso.datetime({ offset: true })],
+const dateOrTime = z
+  .string()
+  .date()
+  .or(z.string().datetime({ offset: true }));
+const isoDate = text.refine(
+  value => dateOrTime.safeParse(value).success,
   'is not an ISO date such as 2027-01-31',
 );
+const integer = z
+  .number()
+  .int()
+  .max(2 ** 31 - 1);
 const image = z
   .string()
   .regex(/^data:image\/[\w.+-]+;base64,/, 'is not a base64 data URL of an image')
   .refine(dataUrl => decodedBytes(dataUrl) <= imageBytes, 'is over 1 MB');
 
-const categorySchema = z.object({ id, title: text, sortOrder: z.int() });
+const categorySchema = z.object({ id, title: text, sortOrder: integer });
 
 const topicSchema = z.object({
   id,
   categoryId: optional(id, null),
   title: text,
-  sortOrder: z.int(),
+  sortOrder: integer,
   extra: optional(z.boolean(), false),
 });
 
@@ -50,7 +56,7 @@ const questionSchema = z.object({
   id,
   categoryId: optional(id, null),
   topicId: id,
-  number: z.int(),
+  number: integer,
   label: optional(text, null),
   text,
   imageUrl: optional(text, null),
@@ -58,13 +64,13 @@ const questionSchema = z.object({
     .array(text)
     .min(minOptions, `are fewer than ${minOptions}`)
     .max(maxOptions, `are more than ${maxOptions}`),
-  correctIndex: z.int(),
+  correctIndex: integer,
   explanation: text,
   lawRefId: optional(id, null),
   provisionId: optional(id, null),
   fixedOrder: optional(z.boolean(), false),
   formerAnswer: optional(text, null),
-  revision: optional(z.int().nonnegative(), 0),
+  revision: optional(integer.nonnegative(), 0),
 });
 
 const lawDocSchema = z.object({
@@ -95,15 +101,15 @@ const provisionSchema = z.object({
 /** What a bank file and its manifest both state. */
 export const headerSchema = z.object({
   id,
-  version: z.int32().positive(),
+  version: integer.positive(),
   publishedAt: isoDate,
-  examQuestionCount: z.int32().positive(),
-  examMaxErrors: z.int32().nonnegative(),
-  examTimeLimitSec: z.int32().positive(),
+  examQuestionCount: integer.positive(),
+  examMaxErrors: integer.nonnegative(),
+  examTimeLimitSec: integer.positive(),
 });
 
 export const bankSchema = headerSchema.extend({
-  format: optional(z.int().positive(), 1),
+  format: optional(integer.positive(), 1),
   about: optional(text, null),
   lawAsOf: optional(isoDate, null),
   categories: z.array(categorySchema).min(1, 'are missing'),
@@ -117,7 +123,7 @@ export const bankSchema = headerSchema.extend({
 export const manifestSchema = headerSchema.extend({
   checksum: z.string().toLowerCase(),
   downloadUrl: link,
-  size: optional(z.int().positive(), null),
+  size: optional(integer.positive(), null),
 });
 
 export type Bank = z.output<typeof bankSchema>;

@@ -20,15 +20,15 @@ export function useQuizExit(attempt: Attempt): void {
       title: t('quiz.leaveTitle'),
       message: [t('quiz.leaveMessage'), describeBlanks(attempt, t)].filter(Boolean).join('\n\n'),
       choices: {
-        confirm: t('quiz.finish'),
-        alternative: t('quiz.later'),
+        confirm: t('quiz.later'),
+        alternative: t('quiz.finish'),
         dismiss: t('quiz.keepGoing'),
       },
     });
     if (choice === 'confirm') {
-      await safely(quiz.finish);
-    } else if (choice === 'alternative') {
       stack.dispatch(data.action);
+    } else if (choice === 'alternative') {
+      await safely(quiz.finish);
     }
   });
 

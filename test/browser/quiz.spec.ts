@@ -1,0 +1,160 @@
+import { edited, smallBank } from '../support/banks';
+import { HOUR, MINUTE } from '../support/time';
+import { expect, test } from './app';
+
+const storedPicks = app =>
+  app.query('SELECT questionId, chosenIndex FROM attemptAnswers ORDER BY 1');
+
+test.describe(() => {
+  test.beforeEach(({ app }) => app.install({ bank: smallBank() }));
+
+  test('a test reveals no verdict, law or note, and lets a pick be changed', async ({ app }) => {
+    await app.tap('tile-topics', 'topic-law', 'start');
+    await app.writeNote('The first is right');
+    await app.play('-');
+    await app.tap('map-1');
+    await expect(app.option('Wrong for a1')).toBeChecked();
+    await expect(app.id(/explanation|law-reference|note-text|verdict/)).toHaveCount(0);
+    await expect(app.id('map-1')).toHaveAccessibleName('Question 1, answered');
+
+    await app.play('++');
+    await app.tap('finish');
+    await expect(app.id('dialog')).toContainText('2 questions are unanswered.');
+    await app.tap('confirm');
+    await expect(app.id('result-headline')).toHaveText('50%');
+    await expect(app.id('result-details')).toContainText('answered 2 of 4');
+    await app.tap('retry');
+    await expect(app.text('Question 1 of 4')).toBeVisible();
+  });
+
+  test('study mode shows the verdict at once, and the pick is final', async ({ app }) => {
+    await app.page.setViewportSize({ width: 320, height: 480 });
+    await app.tap('tile-training', 'stage-law');
+    await app.play('-');
+    await expect(app.id('verdict')).toBeInViewport();
+    await expect(app.option('Right for a1')).toContainText('Correct answer');
+    await app.pass(MINUTE);
+    await app.option('Right for a1').click();
+    await app.play('+');
+    expect(await storedPicks(app)).toMatchObject([{ chosenIndex: 1 }, { chosenIndex: 0 }]);
+    await app.tap('back', 'confirm');
+    await expect(app.id('stage-law')).toContainText('1/4 answered correctly');
+  });
+
+  test('a double tap answers once, and a press stays with its question', async ({ app, page }) => {
+    await app.tap('tile-topics', 'topic-law', 'start');
+    await page.evaluate(() => {
+      window.services.clock.uptime = () => window.uptime ?? 0;
+    });
+    await app.option('Right for a1').click();
+    await page.evaluate(() => (window.uptime = 200));
+    await app.option('Wrong for a2').click();
+    await app.id('finish').click();
+    await page.evaluate(() => (window.uptime = 400));
+    await app.option('Also wrong for a2').hover();
+    await page.mouse.down();
+    await app.option('Right for a2').dispatchEvent('click');
+    await expect(app.text('Question 3 of 4')).toBeVisible();
+    await page.evaluate(() => (window.uptime = 800));
+    await page.mouse.up();
+    await app.id('finish').click();
+    await expect(app.id('dialog')).toContainText('2 questions are unanswered.');
+    expect(await storedPicks(app)).toMatchObject([{ chosenIndex: 0 }, { chosenIndex: 0 }]);
+  });
+
+  test('Resume restores the category, picks, position and time after a kill', async ({ app }) => {
+    await app.tap('tile-exam', 'start');
+    const [first] = await app.play('-++');
+    const current = await app.currentQuestion();
+    await app.pass(5 * MINUTE);
+    await expect
+      .poll(() => app.query('SELECT 1 FROM attempts WHERE elapsedMs > 300000'))
+      .toHaveLength(1);
+    await app.page.reload();
+    await app.tap('switch-category', 'category-rifled');
+    await app.pass(3 * HOUR);
+    await expect(app.id('banner')).toContainText('Exam · Smoothbore');
+
+    await app.tap('resume');
+    await expect(app.id('question-text')).toHaveText(current.text);
+    await expect(app.id('timer')).toHaveText(/^14:/);
+    await app.tap('map-1');
+    await expect(app.option(`Wrong for ${first}`)).toBeChecked();
+    await app.tap('back', 'confirm');
+    await expect(app.id('switch-category')).toContainText('Smoothbore');
+  });
+
+  test('starting over a paused quiz asks first', async ({ app }) => {
+    await app.tap('tile-exam', 'start');
+    await app.play('-');
+    await app.tap('back', 'confirm', 'tile-exam', 'start', 'dismiss');
+    expect(await app.query('SELECT state FROM attempts')).toEqual([{ state: 'inProgress' }]);
+    await app.tap('start', 'confirm');
+    await expect(app.text('Question 1 of 10')).toBeVisible();
+    await app.tap('back');
+    await expect(app.id('tile-mistakes')).toHaveText('My Mistakes1');
+  });
+
+  test('an exam left in the background for over a day is abandoned', async ({ app }) => {
+    await app.tap('tile-exam', 'start');
+    await app.play('-');
+    await app.setVisible(false);
+    await app.pass(25 * HOUR);
+    await app.setVisible(true);
+    await expect(app.id('tile-mistakes')).toHaveText('My Mistakes1');
+    await expect(app.id('resume')).toBeHidden();
+    expect(await app.query('SELECT state FROM attempts')).toEqual([{ state: 'abandoned' }]);
+  });
+
+  test('the review walks through wrong and blank answers, and changes nothing', async ({ app }) => {
+    await app.tap('tile-exam', 'start');
+    const [missed] = await app.play('-++++++++');
+    await app.tap('back', 'alternative', `review-${missed}`);
+    const before = await app.query('SELECT * FROM questionProgress');
+    await expect(app.option(`Wrong for ${missed}`)).toContainText('Your answer');
+    await app.option(`Right for ${missed}`).click();
+    await app.tap('next');
+    await expect(app.text('Left blank')).toBeVisible();
+    await app.tap('to-result');
+    await expect(app.id('result-headline')).toHaveText('Failed, 80%');
+    expect(await app.query('SELECT * FROM questionProgress')).toEqual(before);
+  });
+
+  test('a time-out takes away the question about finishing', async ({ app }) => {
+    await app.tap('tile-exam', 'start', 'finish');
+    await expect(app.id('dialog')).toContainText('10 questions are unanswered.');
+    await app.pass(20 * MINUTE);
+    await expect(app.id('result-reason')).toHaveText('Time ran out');
+    await expect(app.id('dialog')).toBeHidden();
+  });
+});
+
+test('an image that is missing or broken shows a placeholder', async ({ app }) => {
+  const images = { broken: 'data:image/png;base64,AAAA' };
+  await app.install({
+    bank: edited(
+      smallBank(),
+      { a1: { imageUrl: 'absent' }, a2: { imageUrl: 'broken' } },
+      { images },
+    ),
+  });
+  await app.tap('tile-topics', 'topic-law', 'start');
+  await expect(app.id('image-placeholder')).toBeVisible();
+  await app.play('+');
+  await expect(app.id('image-placeholder')).toBeVisible();
+});
+
+test('the map of a long quiz draws few cells, and follows the question after a Resume', async ({
+  app,
+}) => {
+  await app.install();
+  await app.tap('tile-topics', 'all-topics', 'start');
+  await expect(app.id('map-1')).toBeVisible();
+  await app.write([{ sql: 'UPDATE attempts SET position = 99' }]);
+  await app.page.reload();
+  await app.tap('resume');
+  await expect(app.id('map-100')).toBeInViewport();
+  await app.play('+++++');
+  await expect(app.id('map-105')).toBeInViewport();
+  expect(await app.id(/^map-/).count()).toBeLessThan(40);
+});

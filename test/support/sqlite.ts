@@ -1,0 +1,26 @@
+import initSqlJs from 'sql.js';
+import oldSqlJs from 'sql.js-3.11';
+import { createSqlJsDriver } from '../../dev/standIns/sqlJsDriver';
+
+/** Android binds real types only in a write. Anywhere else it binds strings, and null as "". */
+function bindAsAndroid({ sql, params = [] }) {
+  const isWrite = /^\s*(INSERT|UPDATE|DELETE)\s/i.test(sql);
+  return { sql, params: isWrite ? params : params.map(value => String(value ?? '')) };
+}
+
+export async function openCurrentSqlite(file) {
+  return createSqlJsDriver(new (await initSqlJs()).Database(file));
+}
+
+async function openOldAndroidSqlite(file) {
+  const driver = createSqlJsDriver(new oldSqlJs.Database(file));
+  return {
+    query: (sql, params) => driver.query(sql, bindAsAndroid({ sql, params }).params),
+    batch: (statements, onProgress) => driver.batch(statements.map(bindAsAndroid), onProgress),
+  };
+}
+
+export const ENGINES = [
+  ["today's SQLite", openCurrentSqlite],
+  ["SQLite 3.11 with Android's binding", openOldAndroidSqlite],
+];
