@@ -1,12 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/components/CrashBoundary';
 import { createQueryClient } from './src/hooks/queries/cache';
 import { RuntimeContext } from './src/hooks/runtime';
 import { useI18n } from './src/hooks/useI18n';
 import { useLaunch } from './src/hooks/useLaunch';
+import { TextsProvider } from './src/i18n/texts';
 import { Navigation } from './src/navigation/Navigation';
 import { LaunchScreen } from './src/screens/LaunchScreen';
 import type { Services } from './src/services/services';
@@ -19,7 +19,7 @@ export function App({ services }: { services: Services }): ReactElement {
   const i18n = useI18n(settings, services.deviceLanguage);
   const [launch, retry] = useLaunch(services, settings);
   return (
-    <I18nextProvider i18n={i18n}>
+    <TextsProvider i18n={i18n}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <SystemTheme readFontScale={services.fontScale}>
           <CrashBoundary reporter={services.crashReporter}>
@@ -35,6 +35,6 @@ export function App({ services }: { services: Services }): ReactElement {
           </CrashBoundary>
         </SystemTheme>
       </SafeAreaProvider>
-    </I18nextProvider>
+    </TextsProvider>
   );
 }

@@ -1,7 +1,7 @@
 import { openDB, type DBSchema } from 'idb';
 import initSqlJs from 'sql.js';
 import type { SqlDriver, Statement } from '../../src/db/database';
-import { createSqlJsDriver, runStatement } from './sqlJsDriver';
+import { createRunner, createSqlJsDriver } from './sqlJsDriver';
 
 /** Past this many logged values, replaying the log costs more than writing a new snapshot. */
 const COMPACT_AFTER_VALUES = 2_000;
@@ -30,9 +30,7 @@ export async function openBrowserDatabase(name: string): Promise<SqlDriver> {
   const [snapshot, log] = [opening.objectStore('snapshot'), opening.objectStore('log')];
   const sqlite = new sqlJs.Database(await snapshot.get('file'));
   const logged = (await log.getAll()).flat();
-  [{ sql: 'BEGIN' }, ...logged, { sql: 'COMMIT' }].forEach(statement =>
-    runStatement(sqlite, statement),
-  );
+  [{ sql: 'BEGIN' }, ...logged, { sql: 'COMMIT' }].forEach(createRunner(sqlite));
   if (logged.flatMap(statement => statement.params).length > COMPACT_AFTER_VALUES) {
     await Promise.all([snapshot.put(sqlite.export(), 'file'), log.clear()]);
   }

@@ -8,24 +8,23 @@ import {
   toReference,
   type ReferenceRow,
 } from './lawReferences';
-import { putRows, queryIds, type Row } from './sql';
+import { putRows, queryIds, queryOne, type Row } from './sql';
 
 export async function readAttempt(db: Database, id: string): Promise<Attempt> {
-  const [[row], answers] = await Promise.all([
-    db.query<Row<Omit<Attempt, 'answers'>>>(
+  const [row, answers] = await Promise.all([
+    queryOne<Row<Omit<Attempt, 'answers'>>>(
+      db,
       `SELECT attempts.*, request, questionIds
        FROM attempts JOIN attemptPlans ON attemptId = id WHERE id = ?`,
       [id],
     ),
     db.query<Row<Answer>>(
-      `SELECT questionId, chosenIndex, chosenText, isCorrect, answeredAt, effect
+      `SELECT questionId, topicId, chosenIndex, chosenText, isCorrect, answeredAt, effect
        FROM attemptAnswers WHERE attemptId = ?`,
       [id],
     ),
   ]);
-  if (!row) {
-    throw new Error('An attempt is missing from the database');
-  }
+
   return {
     ...row,
     passed: row.passed === null ? null : row.passed === 1,
@@ -68,10 +67,7 @@ export function putPlan({ id, request, questionIds }: Attempt): Statement[] {
   return putRows('attemptPlans', [{ attemptId: id, request, questionIds }]);
 }
 
-export function putAnswers(
-  attemptId: string,
-  answers: (Answer & { topicId: string })[],
-): Statement[] {
+export function putAnswers(attemptId: string, answers: Answer[]): Statement[] {
   return putRows(
     'attemptAnswers',
     answers.map(answer => ({ ...answer, attemptId })),

@@ -8,12 +8,13 @@ import {
 } from './lawReferences';
 import { PROGRESS_JOIN, toProgress, type ProgressRow } from './progress';
 import { toQuestion } from './questions';
-import type { Row } from './sql';
+import { queryOne, type Row } from './sql';
 
 type FullRow = Row<Omit<FullQuestion, 'law' | 'progress'>> & ReferenceRow & ProgressRow;
 
 export async function readFullQuestion(db: Database, id: string): Promise<FullQuestion> {
-  const [row] = await db.query<FullRow>(
+  const row = await queryOne<FullRow>(
+    db,
     `SELECT q.*, p.*, t.title AS topicTitle, i.dataUrl AS image, ${REFERENCE_COLUMNS}
      FROM questions q
      JOIN topics t ON t.id = q.topicId
@@ -22,9 +23,7 @@ export async function readFullQuestion(db: Database, id: string): Promise<FullQu
      WHERE q.id = ?`,
     [id],
   );
-  if (!row) {
-    throw new Error('A question is missing from the database');
-  }
+
   return {
     ...toQuestion(row),
     retired: row.retired === 1,

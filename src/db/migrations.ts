@@ -54,6 +54,8 @@ export const MIGRATIONS: string[][] = [
       explanation TEXT NOT NULL
     )`,
     'CREATE INDEX questionsInOrder ON questions (retired, position, categoryId, topicId, id)',
+    `CREATE INDEX questionsInBrief
+      ON questions (id, retired, categoryId, topicId, provisionId, lawRefId, position)`,
     'CREATE INDEX questionsByProvision ON questions (provisionId, retired, position)',
     `CREATE TABLE images (
       key TEXT PRIMARY KEY,
@@ -118,6 +120,7 @@ export const MIGRATIONS: string[][] = [
       effect TEXT,
       PRIMARY KEY (attemptId, questionId)
     )`,
+    'CREATE INDEX answersByTopic ON attemptAnswers (topicId, attemptId, isCorrect)',
     `CREATE TABLE questionProgress (
       questionId TEXT PRIMARY KEY,
       timesSeen INTEGER NOT NULL,
@@ -128,6 +131,8 @@ export const MIGRATIONS: string[][] = [
       clearedAt TEXT,
       lastWrongText TEXT
     )`,
+    'CREATE INDEX mistakesInBrief ON questionProgress (isInMistakes, questionId, correctStreak)',
+    'CREATE INDEX pendingRechecks ON questionProgress (clearedAt)',
     `CREATE TABLE favourites (
       questionId TEXT PRIMARY KEY,
       addedAt TEXT NOT NULL

@@ -3,12 +3,19 @@ import { recheckCutoff } from '../domain/progress';
 import type { Instant } from '../domain/time';
 import type { Database, Statement } from './database';
 import { IS_OFFERED } from './questions';
-import { queryCount, queryCountsBy, queryIds, queryWithIds } from './sql';
+import { queryCountsBy, queryIds, queryOne, queryWithIds } from './sql';
 
-const SEEN = `FROM questionProgress p JOIN questions q ON q.id = p.questionId WHERE ${IS_OFFERED}`;
+// CROSS JOIN makes SQLite start from the user's few rows, not from the whole bank.
+const SEEN = `FROM questionProgress p CROSS JOIN questions q ON q.id = p.questionId
+  WHERE ${IS_OFFERED}`;
 
 /** The one source of the tile, the list and the round. */
 const MISTAKES = `${SEEN} AND p.isInMistakes = 1`;
+
+export interface MistakeCounts {
+  mistakes: number;
+  halfCleared: number;
+}
 
 export function readMistakes(db: Database, categoryId: string): Promise<Mistake[]> {
   return db.query(
@@ -28,12 +35,12 @@ export async function readMistakesAmong(db: Database, questionIds: string[]): Pr
   return rows.map(row => row.questionId);
 }
 
-export function countMistakes(db: Database, categoryId: string): Promise<number> {
-  return queryCount(db, MISTAKES, [categoryId]);
-}
-
-export function countHalfCleared(db: Database, categoryId: string): Promise<number> {
-  return queryCount(db, `${MISTAKES} AND p.correctStreak > 0`, [categoryId]);
+export function countMistakes(db: Database, categoryId: string): Promise<MistakeCounts> {
+  return queryOne(
+    db,
+    `SELECT COUNT(*) AS mistakes, COUNT(NULLIF(p.correctStreak, 0)) AS halfCleared ${MISTAKES}`,
+    [categoryId],
+  );
 }
 
 export function countMistakesBy(

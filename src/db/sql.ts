@@ -62,9 +62,18 @@ export async function queryIds(
   return rows.map(row => row.id);
 }
 
+/** For a row that must be there. */
+export async function queryOne<Found>(db: Database, sql: string, params: string[]): Promise<Found> {
+  const [row] = await db.query<Found>(sql, params);
+  if (!row) {
+    throw new Error('A row is missing from the database');
+  }
+  return row;
+}
+
 export async function queryCount(db: Database, source: string, params: string[]): Promise<number> {
-  const [row] = await db.query<{ count: number }>(`SELECT COUNT(*) AS count ${source}`, params);
-  return row?.count ?? 0;
+  const row = await queryOne<{ count: number }>(db, `SELECT COUNT(*) AS count ${source}`, params);
+  return row.count;
 }
 
 export async function queryCountsBy(

@@ -23,7 +23,8 @@ export async function readStatistics(
     db.query<TopicAccuracy>(
       `SELECT t.id AS topicId, t.title, COALESCE(a.correct, 0) AS correct, COALESCE(a.total, 0) AS total
        FROM topics t LEFT JOIN (
-         SELECT topicId, SUM(isCorrect) AS correct, COUNT(*) AS total FROM attemptAnswers
+         SELECT topicId, SUM(isCorrect) AS correct, COUNT(*) AS total
+         FROM attemptAnswers INDEXED BY answersByTopic
          WHERE attemptId IN (SELECT id ${COMPLETED}) GROUP BY topicId
        ) a ON a.topicId = t.id
        WHERE a.total > 0 OR ${IS_TOPIC_OFFERED}

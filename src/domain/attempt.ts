@@ -9,6 +9,8 @@ export type Ending = 'finished' | 'timedOut' | 'abandoned';
 
 export interface Answer extends GradedAnswer {
   questionId: string;
+  /** Null in a blank until it is counted, which looks its question up. */
+  topicId: string | null;
   chosenIndex: number | null;
   /** Null until the answer has been counted towards progress, which happens once. */
   effect: StreakEffect | null;
@@ -91,7 +93,7 @@ export function toNextBlank(attempt: Attempt): Attempt {
 
 export function withPick(
   attempt: Attempt,
-  question: Pick<Question, 'id' | 'options' | 'correctIndex'>,
+  question: Pick<Question, 'id' | 'topicId' | 'options' | 'correctIndex'>,
   chosenIndex: number,
   now: Instant,
 ): Attempt {
@@ -104,6 +106,7 @@ export function withPick(
   }
   const answers = new Map(attempt.answers).set(question.id, {
     questionId: question.id,
+    topicId: question.topicId,
     chosenIndex,
     chosenText,
     isCorrect: chosenIndex === question.correctIndex,
@@ -118,7 +121,7 @@ function withBlanksAsWrong({ questionIds, answers }: Attempt, now: Instant): Att
   return new Map(
     questionIds.map(questionId => [
       questionId,
-      answers.get(questionId) ?? { ...blank, questionId, answeredAt: now },
+      answers.get(questionId) ?? { ...blank, questionId, topicId: null, answeredAt: now },
     ]),
   );
 }

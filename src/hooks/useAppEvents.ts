@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
+import { isStudyMode } from '../domain/quizRequest';
+import { useTexts } from '../i18n/texts';
 import { refresh } from './queries/cache';
 import { useRuntime } from './runtime';
 
@@ -9,7 +10,7 @@ import { useRuntime } from './runtime';
 export function useAppEvents(): void {
   const { services, connection, quiz, overlay, hasAbandonedAttempt } = useRuntime();
   const client = useQueryClient();
-  const { t } = useTranslation();
+  const { t } = useTexts();
 
   useEffect(
     () =>
@@ -23,8 +24,11 @@ export function useAppEvents(): void {
     () =>
       quiz.subscribe(({ sitting }, previous) => {
         const [before, after] = [previous.sitting?.attempt, sitting?.attempt];
-        const hasMoved = after?.answers !== before?.answers || after?.state !== before?.state;
-        if (after?.id === before?.id && hasMoved) {
+        if (!after || after.id !== before?.id) {
+          return;
+        }
+        const hasCounted = isStudyMode(after.mode) && after.answers !== before.answers;
+        if (hasCounted || after.state !== before.state) {
           void refresh(client, 'progress');
         }
       }),

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { useTexts } from '../i18n/texts';
 
 /** Such as "48 s", "1 min 48 s" or "20 minutes". */
 export function useDuration(totalSeconds: number): string {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const minutes = Math.floor(totalSeconds / 60);
   const seconds = Math.floor(totalSeconds % 60);
   if (minutes === 0) {

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTexts } from '../i18n/texts';
 import { useRuntime } from './runtime';
 
 /** Runs a job that writes, offering a retry for as long as it fails. Gives whether it got done. */
 export function useSafely(): (job: () => Promise<void>) => Promise<boolean> {
   const { overlay, services } = useRuntime();
-  const { t } = useTranslation();
+  const { t } = useTexts();
 
   return useCallback(
     async function safely(job: () => Promise<void>): Promise<boolean> {

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTexts } from '../i18n/texts';
 import type { Prompt } from '../store/overlay';
 import type { UpdateOutcome } from '../store/update';
 import { refresh } from './queries/cache';
@@ -38,7 +38,7 @@ function describe(outcome: UpdateOutcome, t: TFunction): Prompt {
 export function useUpdateCheck(progressDialog: ReactNode): () => Promise<void> {
   const { update, overlay } = useRuntime();
   const client = useQueryClient();
-  const { t } = useTranslation();
+  const { t } = useTexts();
 
   return async function check(): Promise<void> {
     if (update.getState().step) {

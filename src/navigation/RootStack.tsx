@@ -21,30 +21,31 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+/** With getComponent, a screen's code loads when it is first opened and not at launch. */
 export function RootStack(): ReactElement {
   const hasCategory = useCategory() !== undefined;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {hasCategory ? (
         <>
-          <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="ExamSetup" component={ExamSetupScreen} />
-          <Stack.Screen name="Training" component={TrainingScreen} />
-          <Stack.Screen name="Marathon" component={MarathonScreen} />
-          <Stack.Screen name="Topics" component={TopicsScreen} />
-          <Stack.Screen name="Mistakes" component={MistakesScreen} />
-          <Stack.Screen name="Favourites" component={FavouritesScreen} />
-          <Stack.Screen name="Quiz" component={QuizScreen} />
-          <Stack.Screen name="Result" component={ResultScreen} />
-          <Stack.Screen name="Review" component={ReviewScreen} />
-          <Stack.Screen name="QuestionDetail" component={QuestionDetailScreen} />
-          <Stack.Screen name="Legislation" component={LegislationScreen} />
-          <Stack.Screen name="LawDocument" component={LawDocumentScreen} />
-          <Stack.Screen name="Provision" component={ProvisionScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Tabs" getComponent={() => Tabs} />
+          <Stack.Screen name="ExamSetup" getComponent={() => ExamSetupScreen} />
+          <Stack.Screen name="Training" getComponent={() => TrainingScreen} />
+          <Stack.Screen name="Marathon" getComponent={() => MarathonScreen} />
+          <Stack.Screen name="Topics" getComponent={() => TopicsScreen} />
+          <Stack.Screen name="Mistakes" getComponent={() => MistakesScreen} />
+          <Stack.Screen name="Favourites" getComponent={() => FavouritesScreen} />
+          <Stack.Screen name="Quiz" getComponent={() => QuizScreen} />
+          <Stack.Screen name="Result" getComponent={() => ResultScreen} />
+          <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+          <Stack.Screen name="QuestionDetail" getComponent={() => QuestionDetailScreen} />
+          <Stack.Screen name="Legislation" getComponent={() => LegislationScreen} />
+          <Stack.Screen name="LawDocument" getComponent={() => LawDocumentScreen} />
+          <Stack.Screen name="Provision" getComponent={() => ProvisionScreen} />
+          <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         </>
       ) : (
-        <Stack.Screen name="CategoryChoice" component={CategoryChoiceScreen} />
+        <Stack.Screen name="CategoryChoice" getComponent={() => CategoryChoiceScreen} />
       )}
     </Stack.Navigator>
   );

@@ -15,9 +15,9 @@ function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 export function Tabs(): ReactElement {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Questions" component={QuestionListScreen} />
-      <Tab.Screen name="Statistics" component={StatisticsScreen} />
+      <Tab.Screen name="Home" getComponent={() => HomeScreen} />
+      <Tab.Screen name="Questions" getComponent={() => QuestionListScreen} />
+      <Tab.Screen name="Statistics" getComponent={() => StatisticsScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CategoryList } from '../components/CategoryList';
 import { Heading } from '../components/Heading';
 import { Logo } from '../components/Logo';
 import { Frame } from '../components/Screen/Frame';
 import { Scroll } from '../components/Screen/Scroll';
 import { Text } from '../components/Text';
+import { useTexts } from '../i18n/texts';
 
 export function CategoryChoiceScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <Frame>
       <Scroll>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
@@ -12,6 +11,7 @@ import { Text } from '../components/Text';
 import { useStartQuiz } from '../hooks/quiz/useStartQuiz';
 import { useBank } from '../hooks/runtime';
 import { useDuration } from '../hooks/useDuration';
+import { useTexts } from '../i18n/texts';
 import type { IconName } from '../theme/icons';
 import { layout } from '../theme/layout';
 import { useTheme } from '../theme/theme';
@@ -38,7 +38,7 @@ function Rule({ icon, rule, detail }: RuleProps): ReactElement {
 }
 
 export function ExamSetupScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { examQuestionCount, examMaxErrors, examTimeLimitSec } = useBank();
   const startQuiz = useStartQuiz('replace');
   const errors =

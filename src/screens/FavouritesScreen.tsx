@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/EmptyState';
 import { Loaded } from '../components/Loaded';
 import { QuestionList } from '../components/QuestionList';
@@ -7,9 +6,10 @@ import { Screen } from '../components/Screen';
 import { StartFooter } from '../components/StartFooter';
 import { useFavourites } from '../hooks/queries/marks';
 import { useStartQuiz } from '../hooks/quiz/useStartQuiz';
+import { useTexts } from '../i18n/texts';
 
 export function FavouritesScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const startQuiz = useStartQuiz();
   const empty = (
     <EmptyState icon="star" title={t('common.nothingYet')} message={t('favourites.emptyMessage')} />

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Failure } from '../components/Failure';
 import { Spinner } from '../components/Loaded/Spinner';
 import { Logo } from '../components/Logo';
@@ -8,6 +7,7 @@ import { Frame } from '../components/Screen/Frame';
 import { Scroll } from '../components/Screen/Scroll';
 import { Text } from '../components/Text';
 import type { Launch } from '../hooks/useLaunch';
+import { useTexts } from '../i18n/texts';
 import { layout } from '../theme/layout';
 
 interface Props {
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function LaunchScreen({ launch, onRetry }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
 
   function renderContent(): ReactNode {
     switch (launch.kind) {

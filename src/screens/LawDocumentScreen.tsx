@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DocumentText } from '../components/Law/DocumentText';
 import { ProvisionList } from '../components/Law/ProvisionList';
 import { Loaded } from '../components/Loaded';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { useLawLibrary } from '../hooks/queries/law';
+import { useTexts } from '../i18n/texts';
 import type { ScreenProps } from '../navigation/routes';
 
 export function LawDocumentScreen({ route }: ScreenProps<'LawDocument'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const library = useLawLibrary();
   const doc = library.data?.docs.find(({ id }) => id === route.params.docId);
   return (

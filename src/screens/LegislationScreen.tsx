@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chips } from '../components/Chips';
 import { ProvisionList } from '../components/Law/ProvisionList';
 import { ChangesView } from '../components/Legislation/ChangesView';
@@ -12,11 +11,12 @@ import { Toolbar } from '../components/Screen/Bar';
 import { SearchBox } from '../components/SearchBox';
 import type { LawLibrary } from '../domain/law';
 import { useLawLibrary } from '../hooks/queries/law';
+import { useTexts } from '../i18n/texts';
 
 const VIEWS = ['documents', 'mustRead', 'changes'] as const;
 
 function Legislation({ library }: { library: LawLibrary }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [query, setQuery] = useState('');
   const [view, setView] = useState<(typeof VIEWS)[number]>('documents');
   const mustRead = useMemo(
@@ -67,7 +67,7 @@ function Legislation({ library }: { library: LawLibrary }): ReactElement {
 }
 
 export function LegislationScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <Screen title={t('law.title')}>
       <Loaded query={useLawLibrary()}>{library => <Legislation library={library} />}</Loaded>

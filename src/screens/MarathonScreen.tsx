@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../components/Card';
 import { Loaded } from '../components/Loaded';
 import { CountStepper } from '../components/Marathon/CountStepper';
@@ -12,11 +11,12 @@ import { countQuestions, type TopicSummary } from '../domain/question';
 import { clampMarathonCount } from '../domain/quizRequest';
 import { useTopics } from '../hooks/queries/topics';
 import { useStartQuiz } from '../hooks/quiz/useStartQuiz';
+import { useTexts } from '../i18n/texts';
 
 const USUAL_COUNT = 20;
 
 export function MarathonScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const startQuiz = useStartQuiz('replace');
   const [chosen, setChosen] = useState<TopicSummary[]>([]);
   const [wanted, setWanted] = useState(USUAL_COUNT);

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { Heading } from '../components/Heading';
 import { ProvisionText } from '../components/Law/ProvisionText';
@@ -14,10 +13,11 @@ import { headingOf, type ProvisionInDoc } from '../domain/law';
 import { trainingOver } from '../domain/quizRequest';
 import { useLawLibrary, useProvisionQuestions } from '../hooks/queries/law';
 import { useStartQuiz } from '../hooks/quiz/useStartQuiz';
+import { useTexts } from '../i18n/texts';
 import { useStack, type ScreenProps } from '../navigation/routes';
 
 function ProvisionWithQuestions({ provision }: { provision: ProvisionInDoc }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const stack = useStack();
   const startQuiz = useStartQuiz();
   return (
@@ -60,7 +60,7 @@ function ProvisionWithQuestions({ provision }: { provision: ProvisionInDoc }): R
 }
 
 export function ProvisionScreen({ route }: ScreenProps<'Provision'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const library = useLawLibrary();
   const provision = library.data?.provisions.find(({ id }) => id === route.params.provisionId);
   return (

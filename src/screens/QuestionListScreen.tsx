@@ -1,6 +1,4 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { FlatList } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
 import { EmptyState } from '../components/EmptyState';
 import { Loaded } from '../components/Loaded';
 import { QuestionList } from '../components/QuestionList';
@@ -9,12 +7,12 @@ import { Screen } from '../components/Screen';
 import { Toolbar } from '../components/Screen/Bar';
 import { SearchBox } from '../components/SearchBox';
 import { Text } from '../components/Text';
-import type { ListedQuestion } from '../domain/question';
 import { wordMatcher } from '../domain/search';
 import { useArchive, useCatalogue, type Catalogue } from '../hooks/queries/questions';
+import { useTexts } from '../i18n/texts';
 
 function Browser({ topics, questions }: Catalogue): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const archive = useArchive().data;
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
@@ -27,9 +25,6 @@ function Browser({ topics, questions }: Catalogue): ReactElement {
       ({ topicId, searchText }) => (!topic || topicId === topic.id) && matches(searchText),
     );
   }, [topics, questions, archive, filter, query]);
-
-  const list = useRef<FlatList<ListedQuestion>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter, query]);
 
   const hasArchive = Boolean(archive?.length);
   // The topic goes first, since the words may well be found in another.
@@ -64,13 +59,13 @@ function Browser({ topics, questions }: Catalogue): ReactElement {
           {t('common.questions', { count: found.length })}
         </Text>
       </Toolbar>
-      <QuestionList ref={list} questions={found} empty={empty} />
+      <QuestionList search={`${filter} ${query}`} questions={found} empty={empty} />
     </>
   );
 }
 
 export function QuestionListScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <Screen title={t('tabs.Questions')}>
       <Loaded query={useCatalogue()}>{catalogue => <Browser {...catalogue} />}</Loaded>

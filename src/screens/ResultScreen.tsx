@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Loaded } from '../components/Loaded';
 import { ResultActions } from '../components/Result/ResultActions';
 import { ResultList } from '../components/Result/ResultList';
 import { Screen } from '../components/Screen';
 import { useResult } from '../hooks/queries/result';
+import { useTexts } from '../i18n/texts';
 import type { ScreenProps } from '../navigation/routes';
 
 export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const query = useResult(route.params.attemptId);
   return (
     <Screen

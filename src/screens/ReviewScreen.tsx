@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { Loaded } from '../components/Loaded';
 import { MarkButtons } from '../components/Marks/MarkButtons';
@@ -9,10 +8,11 @@ import { Footer } from '../components/Screen/Bar';
 import { questionsToReview } from '../domain/result';
 import { useQuestion } from '../hooks/queries/questions';
 import { useResult } from '../hooks/queries/result';
+import { useTexts } from '../i18n/texts';
 import type { ScreenProps } from '../navigation/routes';
 
 export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { attemptId, questionId } = route.params;
   const result = useResult(attemptId).data;
   const listed = result ? questionsToReview(result) : [];

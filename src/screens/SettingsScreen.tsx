@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../components/Card';
 import { CategoryList } from '../components/CategoryList';
 import { Heading } from '../components/Heading';
@@ -13,9 +12,10 @@ import { Text } from '../components/Text';
 import { useResetMistakes } from '../hooks/queries/mistakes';
 import { useResetStatistics } from '../hooks/queries/statistics';
 import { useBank, useRuntime } from '../hooks/runtime';
+import { useTexts } from '../i18n/texts';
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { appVersion } = useRuntime().services;
   const { about } = useBank();
   return (

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { Chips } from '../components/Chips';
 import { EmptyState } from '../components/EmptyState';
 import { Figures } from '../components/Figures';
+import { Later } from '../components/Later';
 import { Loaded } from '../components/Loaded';
 import { Screen } from '../components/Screen';
 import { Toolbar } from '../components/Screen/Bar';
@@ -14,10 +14,11 @@ import { TopicChart } from '../components/Statistics/TopicChart';
 import { Text } from '../components/Text';
 import { answerCount, passRate, RANGES, type Range, type Statistics } from '../domain/statistics';
 import { useStatistics } from '../hooks/queries/statistics';
+import { useTexts } from '../i18n/texts';
 import { useStack } from '../navigation/routes';
 
 function Report({ statistics }: { statistics: Statistics }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const stack = useStack();
   const takeExam = {
     testID: 'take-exam',
@@ -63,14 +64,16 @@ function Report({ statistics }: { statistics: Statistics }): ReactElement {
         <Text role="heading" variant="strong">
           {t('statistics.topicAccuracy')}
         </Text>
-        <TopicChart topics={statistics.topics} />
+        <Later>
+          <TopicChart topics={statistics.topics} />
+        </Later>
       </Card>
     </>
   );
 }
 
 export function StatisticsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [range, setRange] = useState<Range>('all');
   const chips = RANGES.map(value => ({
     value,

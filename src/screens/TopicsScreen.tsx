@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Loaded } from '../components/Loaded';
 import { Screen } from '../components/Screen';
 import { Scroll } from '../components/Screen/Scroll';
@@ -8,9 +7,10 @@ import { TopicPicker } from '../components/TopicPicker';
 import { countQuestions, type TopicSummary } from '../domain/question';
 import { useTopics } from '../hooks/queries/topics';
 import { useStartQuiz } from '../hooks/quiz/useStartQuiz';
+import { useTexts } from '../i18n/texts';
 
 export function TopicsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const startQuiz = useStartQuiz('replace');
   const [chosen, setChosen] = useState<TopicSummary[]>([]);
   return (

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LinkCard } from '../components/LinkCard';
 import { Loaded } from '../components/Loaded';
 import { ProgressBar } from '../components/ProgressBar';
@@ -10,9 +9,10 @@ import { Text } from '../components/Text';
 import type { Stage } from '../domain/question';
 import { useStages } from '../hooks/queries/topics';
 import { useStartQuiz } from '../hooks/quiz/useStartQuiz';
+import { useTexts } from '../i18n/texts';
 
 export function TrainingScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const startQuiz = useStartQuiz();
 
   function renderStage(

@@ -1,6 +1,6 @@
 import { putAnswers, putAttempt } from '../db/attempts';
 import type { Database, Statement } from '../db/database';
-import { putProgress, readStandings, type Standing } from '../db/progress';
+import { putProgress, readStandings } from '../db/progress';
 import { isDueForCounting, type Answer, type Attempt } from '../domain/attempt';
 import { countAnswer } from '../domain/progress';
 
@@ -16,34 +16,24 @@ export async function prepareAttemptWrite(
   before: Attempt,
   after: Attempt,
 ): Promise<AttemptWrite> {
-  const touchedIds = [...after.answers.values()]
-    .filter(
-      answer => answer !== before.answers.get(answer.questionId) || isDueForCounting(after, answer),
-    )
-    .map(answer => answer.questionId);
-  if (touchedIds.length === 0) {
-    return { attempt: after, statements: putAttempt(after) };
-  }
+  const due = [...after.answers.values()].filter(answer => isDueForCounting(after, answer));
+  const standings = await readStandings(
+    db,
+    due.map(answer => answer.questionId),
+  );
+  const counted = standings.map(({ questionId, topicId, progress: earlier }) => {
+    const answer = after.answers.get(questionId) as Answer;
+    const { progress, effect } = countAnswer(earlier, answer);
+    return { questionId, progress, answer: { ...answer, topicId, effect } };
+  });
 
   const answers = new Map(after.answers);
-  const answerRows: (Answer & { topicId: string })[] = [];
-  const standings: Standing[] = [];
-  for (const standing of await readStandings(db, touchedIds)) {
-    let answer = answers.get(standing.questionId) as Answer;
-    if (isDueForCounting(after, answer)) {
-      const { progress, effect } = countAnswer(standing.progress, answer);
-      answer = { ...answer, effect };
-      answers.set(answer.questionId, answer);
-      standings.push({ ...standing, progress });
-    }
-    answerRows.push({ ...answer, topicId: standing.topicId });
-  }
+  counted.forEach(({ questionId, answer }) => answers.set(questionId, answer));
+  const changed = [...answers.values()].filter(
+    answer => answer !== before.answers.get(answer.questionId),
+  );
   return {
-    attempt: { ...after, answers },
-    statements: [
-      ...putAttempt(after),
-      ...putAnswers(after.id, answerRows),
-      ...putProgress(standings),
-    ],
+    attempt: counted.length > 0 ? { ...after, answers } : after,
+    statements: [...putAttempt(after), ...putAnswers(after.id, changed), ...putProgress(counted)],
   };
 }

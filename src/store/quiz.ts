@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import { putAttempt, putPlan, readAttemptInProgress } from '../db/attempts';
 import type { Database } from '../db/database';
-import { readFullQuestion } from '../db/fullQuestion';
 import {
   endAttempt,
   openAttempt,
@@ -18,6 +17,7 @@ import { advance, type Stopwatch } from '../domain/stopwatch';
 import { toInstant, type Instant } from '../domain/time';
 import { prepareAttemptWrite } from '../services/attemptWrite';
 import { drawQuestions } from '../services/drawQuestions';
+import { createQuestionReader } from '../services/questionReader';
 import type { Services } from '../services/services';
 
 /** Leaves room for a late tick, so that a kill costs the clock no more than five seconds. */
@@ -41,6 +41,7 @@ export interface QuizStore extends StoreApi<QuizState> {
   load(): Promise<void>;
   /** Abandons any attempt in progress, then draws. It gives false when there is nothing to ask. */
   start(request: QuizRequest, categoryId: string, bank: BankHeader): Promise<boolean>;
+  readAhead(): void;
   resume(): Promise<void>;
   pick(question: Question, optionIndex: number): Promise<void>;
   goTo(position: number): Promise<void>;
@@ -57,14 +58,11 @@ export function createQuizStore(
   db: Database,
   { clock, random, newId }: Pick<Services, 'clock' | 'random' | 'newId'>,
 ): QuizStore {
+  const reader = createQuestionReader(db);
   const store = createStore<QuizState>(() => ({
     sitting: null,
     stopwatch: { elapsedMs: 0, readAt: null },
   }));
-
-  function readQuestionOf(attempt: Attempt): Promise<FullQuestion> {
-    return readFullQuestion(db, attempt.questionIds[attempt.position] ?? '');
-  }
 
   function seat(sitting: Sitting | null): void {
     store.setState({
@@ -89,7 +87,7 @@ export function createQuizStore(
     if (changed) {
       const [{ attempt, statements }, question] = await Promise.all([
         prepareAttemptWrite(db, sitting.attempt, changed),
-        changed.position === timed.position ? sitting.question : readQuestionOf(changed),
+        changed.position === timed.position ? sitting.question : reader.read(changed),
       ]);
       await db.batch(statements);
       store.setState({ sitting: { attempt, question } });
@@ -115,7 +113,7 @@ export function createQuizStore(
     load: () =>
       db.exclusively(async () => {
         const attempt = await readAttemptInProgress(db);
-        seat(attempt && { attempt, question: await readQuestionOf(attempt) });
+        seat(attempt && { attempt, question: await reader.read(attempt) });
         await apply(() => null);
       }),
 
@@ -132,11 +130,18 @@ export function createQuizStore(
           { id: newId(), request, categoryId, questionIds, bank, seed },
           now,
         );
-        const question = await readQuestionOf(attempt);
+        const question = await reader.read(attempt);
         await db.batch([...putAttempt(attempt), ...putPlan(attempt)]);
         seat({ attempt, question });
         return true;
       }),
+
+    readAhead() {
+      const attempt = attemptInProgress(store.getState());
+      if (attempt) {
+        void reader.readAhead(attempt);
+      }
+    },
 
     resume: () => act(attempt => attempt),
     pick: (question, optionIndex) =>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBank, useCategoryId, useRuntime } from '../../hooks/runtime';
 import { useSafely } from '../../hooks/useSafely';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { TappableCard } from '../Card';
 import { RadioRing } from '../RadioRing';
@@ -10,7 +10,7 @@ import { Text } from '../Text';
 
 /** One tap chooses a category and stores the choice. */
 export function CategoryList({ onChosen }: { onChosen?(): void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { settings } = useRuntime();
   const { categories } = useBank();
   const chosenId = useCategoryId();

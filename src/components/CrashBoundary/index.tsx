@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from 'react';
-import { Translation } from 'react-i18next';
+import { useTexts } from '../../i18n/texts';
 import type { CrashReporter } from '../../services/crashReporter';
 import { Failure } from '../Failure';
 import { Frame } from '../Screen/Frame';
@@ -11,6 +11,19 @@ interface Props {
 
 interface State {
   hasCrashed: boolean;
+}
+
+function Crashed({ onRetry }: { onRetry(): void }): ReactNode {
+  const { t } = useTexts();
+  return (
+    <Frame>
+      <Failure
+        title={t('failure.crashTitle')}
+        message={t('failure.progressIsSafe')}
+        onRetry={onRetry}
+      />
+    </Frame>
+  );
 }
 
 /** Reports an error in rendering, and offers to draw the app afresh. */
@@ -26,21 +39,10 @@ export class CrashBoundary extends Component<Props, State> {
   }
 
   render(): ReactNode {
-    if (!this.state.hasCrashed) {
-      return this.props.children;
-    }
-    return (
-      <Frame>
-        <Translation>
-          {t => (
-            <Failure
-              title={t('failure.crashTitle')}
-              message={t('failure.progressIsSafe')}
-              onRetry={() => this.setState({ hasCrashed: false })}
-            />
-          )}
-        </Translation>
-      </Frame>
+    return this.state.hasCrashed ? (
+      <Crashed onRetry={() => this.setState({ hasCrashed: false })} />
+    ) : (
+      this.props.children
     );
   }
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTexts } from '../../i18n/texts';
 import { EmptyState } from '../EmptyState';
 import { Scroll } from '../Screen/Scroll';
 
@@ -10,7 +10,7 @@ interface Props {
 }
 
 export function Failure({ onRetry, ...texts }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <Scroll>
       <EmptyState

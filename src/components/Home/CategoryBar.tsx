@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBank, useCategory, useRuntime } from '../../hooks/runtime';
+import { useTexts } from '../../i18n/texts';
 import { useStack } from '../../navigation/routes';
 import { layout } from '../../theme/layout';
 import { useTheme } from '../../theme/theme';
@@ -15,7 +15,7 @@ import { Scroll } from '../Screen/Scroll';
 import { Text } from '../Text';
 
 export function CategoryBar(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { overlay } = useRuntime();
   const { version, publishedAt } = useBank();
   const { isCramped } = useTheme();

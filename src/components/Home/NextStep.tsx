@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { countQuestions } from '../../domain/question';
@@ -8,6 +7,7 @@ import type { HomeSummary } from '../../hooks/queries/home';
 import { useResumeQuiz } from '../../hooks/quiz/useResumeQuiz';
 import { useStartQuiz } from '../../hooks/quiz/useStartQuiz';
 import { useBank, useRuntime } from '../../hooks/runtime';
+import { useTexts } from '../../i18n/texts';
 import { useStack } from '../../navigation/routes';
 import { attemptInProgress } from '../../store/quiz';
 import { Banner } from '../Banner';
@@ -38,13 +38,13 @@ function Step({ title, children, action, onPress, testID = 'take-step' }: StepPr
 
 /** By itself, so that an answer in the quiz above redraws no more of Home than this line. */
 function AnsweredSoFar(): string {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const attempt = useStore(useRuntime().quiz, attemptInProgress);
   return attempt ? t('quiz.answered', { part: attempt.answers.size, whole: attempt.total }) : '';
 }
 
 function ResumeStep({ mode, categoryId }: { mode: Mode; categoryId: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const category = useBank().categories.find(({ id }) => id === categoryId);
   return (
     <Step
@@ -60,7 +60,7 @@ function ResumeStep({ mode, categoryId }: { mode: Mode; categoryId: string }): R
 }
 
 function MistakesStep({ mistakes, halfCleared }: HomeSummary): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const startQuiz = useStartQuiz();
   return (
     <Step
@@ -74,7 +74,7 @@ function MistakesStep({ mistakes, halfCleared }: HomeSummary): ReactElement {
 }
 
 function LearningStep({ stages }: HomeSummary): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const stack = useStack();
   const part = stages.reduce((sum, stage) => sum + stage.learnedCount, 0);
   const whole = countQuestions(stages);

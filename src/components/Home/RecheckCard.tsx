@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStartQuiz } from '../../hooks/quiz/useStartQuiz';
+import { useTexts } from '../../i18n/texts';
 import { Icon } from '../Icon';
 import { LinkCard } from '../LinkCard';
 import { Text } from '../Text';
 
 export function RecheckCard({ count }: { count: number }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const startQuiz = useStartQuiz();
   return (
     <LinkCard

@@ -1,7 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTexts } from '../../i18n/texts';
 import { useStack } from '../../navigation/routes';
 import { space } from '../../theme/tokens';
 import { Tile } from './Tile';
@@ -21,7 +21,7 @@ const TILES = [
 type TileId = (typeof TILES)[number][0];
 
 export function Tiles({ counts }: { counts: Partial<Record<TileId, number>> }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const stack = useStack();
   const tiles = useMemo(
     () =>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTexts } from '../../i18n/texts';
 import { Notice } from '../Notice';
 
 /** What could not be confirmed, if anything. */
 export function Caveats({ texts }: { texts: (string | null)[] }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const caveats = texts.filter(text => text !== null);
   return (
     caveats.length > 0 && (

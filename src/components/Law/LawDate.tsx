@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useBank } from '../../hooks/runtime';
+import { useTexts } from '../../i18n/texts';
 import { Text } from '../Text';
 
 export function LawDate(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { lawAsOf } = useBank();
   return (
     lawAsOf !== null && (

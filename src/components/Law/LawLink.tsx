@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { isWebLink, siteName } from '../../domain/link';
 import { useRuntime } from '../../hooks/runtime';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { size } from '../../theme/tokens';
 import { Button } from '../Button';
@@ -17,7 +17,7 @@ interface Props {
 
 /** Every link out of the app. It opens in the system's browser. */
 export function LawLink({ url, isOfficial = false }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { services, connection } = useRuntime();
   const isOnline = useStore(connection, state => state.isOnline);
   const [hasFailed, setFailed] = useState(false);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { headingOf, type LawReference } from '../../domain/law';
 import { useLawLibrary } from '../../hooks/queries/law';
+import { useTexts } from '../../i18n/texts';
 import { Loaded } from '../Loaded';
 import { Sheet } from '../Overlay/Sheet';
 import { Scroll } from '../Screen/Scroll';
@@ -10,7 +10,7 @@ import { ProvisionText } from './ProvisionText';
 
 /** The law over a running quiz. It offers no questions, so nothing here can replace that quiz. */
 export function LawSheet({ law }: { law: LawReference }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <Sheet title={law.provision ? headingOf(law.provision.citation) : t('law.document')}>
       <Loaded query={useLawLibrary()}>

@@ -1,14 +1,14 @@
 import { memo, useCallback, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cite, headingOf, referenceTo, subdivisionOf, type ProvisionInDoc } from '../../domain/law';
 import { useLawMistakes, useReadMarks } from '../../hooks/queries/law';
+import { useTexts } from '../../i18n/texts';
 import { useStack } from '../../navigation/routes';
 import { layout } from '../../theme/layout';
 import { Heading } from '../Heading';
 import { Icon } from '../Icon';
 import { LinkCard } from '../LinkCard';
-import { List } from '../Screen/List';
+import { List, type ListSlots } from '../Screen/List';
 import { Text } from '../Text';
 
 interface RowProps {
@@ -19,7 +19,7 @@ interface RowProps {
 }
 
 const ProvisionRow = memo(({ provision, caption, isRead, mistakes }: RowProps): ReactElement => {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const stack = useStack();
   return (
     <LinkCard
@@ -49,13 +49,10 @@ const ProvisionRow = memo(({ provision, caption, isRead, mistakes }: RowProps): 
   );
 });
 
-interface Props {
+interface Props extends ListSlots {
   provisions: ProvisionInDoc[];
   /** For the provisions of one document: they go under a heading for each article. */
   isByArticle?: boolean;
-  header?: ReactElement;
-  footer?: ReactElement;
-  empty?: ReactElement;
 }
 
 export function ProvisionList({ provisions, isByArticle = false, ...rest }: Props): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { cite, referenceTo, type ProvisionInDoc } from '../../domain/law';
 import { useReadMarks, useSetReadMark } from '../../hooks/queries/law';
+import { useTexts } from '../../i18n/texts';
 import { Card } from '../Card';
 import { CheckCard } from '../CheckCard';
 import { Text } from '../Text';
@@ -12,7 +12,7 @@ import { ThenAndNow } from './ThenAndNow';
 
 /** One rule in plain words, with its source and its read mark. */
 export function ProvisionText({ provision }: { provision: ProvisionInDoc }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { doc, title, summary, caveat, change, url } = provision;
   const isRead = useReadMarks().data?.has(provision.id) ?? false;
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LawChange } from '../../domain/bank/schema';
+import { useTexts } from '../../i18n/texts';
 import { themedStyles } from '../../theme/theme';
 import { space } from '../../theme/tokens';
 import { Tag } from '../Tag';
@@ -29,7 +29,7 @@ export function Version({ label, isCurrent = false, children }: Props): ReactEle
 }
 
 export function ThenAndNow({ change }: { change: LawChange }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <>
       <Tag kind="highlight">{t('law.since', { date: change.since })}</Tag>

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Question } from '../../domain/bank/schema';
 import { changesNewestFirst, cite, referenceTo, type ProvisionInDoc } from '../../domain/law';
 import { rightTextOf } from '../../domain/question';
 import { trainingOver } from '../../domain/quizRequest';
 import { useOvertakenQuestions } from '../../hooks/queries/law';
 import { useStartQuiz } from '../../hooks/quiz/useStartQuiz';
+import { useTexts } from '../../i18n/texts';
 import { useStack } from '../../navigation/routes';
 import { Button } from '../Button';
 import { TappableCard } from '../Card';
@@ -19,7 +19,7 @@ import { Scroll } from '../Screen/Scroll';
 import { Text } from '../Text';
 
 function ChangedAnswers({ questions }: { questions: Question[] }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const stack = useStack();
   const startQuiz = useStartQuiz();
   return (
@@ -49,7 +49,7 @@ function ChangedAnswers({ questions }: { questions: Question[] }): ReactElement 
 }
 
 export function ChangesView({ provisions }: { provisions: ProvisionInDoc[] }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const stack = useStack();
   const changed = changesNewestFirst(provisions);
   return (

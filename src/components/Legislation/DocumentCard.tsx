@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LawDoc } from '../../domain/bank/schema';
 import { shortTitleOf } from '../../domain/law';
+import { useTexts } from '../../i18n/texts';
 import { useStack } from '../../navigation/routes';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/tokens';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function DocumentCard({ doc, mistakes = 0 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const stack = useStack();
   return (
     <Card isFlush>

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Provision } from '../../domain/bank/schema';
 import { useReadMarks } from '../../hooks/queries/law';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { Banner } from '../Banner';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
 
 export function ReadingProgress({ mustRead }: { mustRead: Provision[] }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const readIds = useReadMarks().data;
   const part = mustRead.filter(({ id }) => readIds?.has(id)).length;
   return (

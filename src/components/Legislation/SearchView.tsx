@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { LawLibrary } from '../../domain/law';
 import { createLawSearch } from '../../domain/lawSearch';
+import { useTexts } from '../../i18n/texts';
 import { EmptyState } from '../EmptyState';
 import { ProvisionList } from '../Law/ProvisionList';
 import { DocumentCard } from './DocumentCard';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function SearchView({ library, query, onClear }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const search = useMemo(() => createLawSearch(library), [library]);
   const { docs, provisions } = useMemo(() => search(query), [search, query]);
   const nothingFound = (
@@ -26,6 +26,7 @@ export function SearchView({ library, query, onClear }: Props): ReactElement {
   );
   return (
     <ProvisionList
+      search={query}
       provisions={provisions}
       footer={
         <>

@@ -1,28 +1,24 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { useTheme } from '../../theme/theme';
+import { Later } from '../Later';
 
 /** Most reads end sooner, and a spinner that flashes only looks slow. */
 const SHOW_AFTER_MS = 300;
 
 export function Spinner(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { colors } = useTheme();
-  const [isShown, setShown] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setShown(true), SHOW_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
   return (
-    isShown && (
+    <Later delayMs={SHOW_AFTER_MS}>
       <ActivityIndicator
         aria-label={t('common.loading')}
         color={colors.text}
         size="large"
         style={layout.grow}
       />
-    )
+    </Later>
   );
 }

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTexts } from '../../i18n/texts';
 import { Failure } from '../Failure';
 import { Spinner } from './Spinner';
 
@@ -11,7 +11,7 @@ interface Props<Data> {
 
 /** Shows a read's data, or that it is loading, or that it failed. */
 export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   if (query.isError) {
     return (
       <Failure

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Path, Rect, Svg } from 'react-native-svg';
+import { useTexts } from '../../i18n/texts';
 import { useTheme } from '../../theme/theme';
 import { space } from '../../theme/tokens';
 import { Text } from '../Text';
@@ -10,7 +10,7 @@ const TEN = 'M44.2 48.7h4.2v12.1M54 52.4a4 4 0 0 1 8 0v3.2a4 4 0 0 1-8 0z';
 
 /** The app's mark, name and purpose. */
 export function Logo(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { colors } = useTheme();
   return (
     <View style={styles.logo}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { themedStyles } from '../../theme/theme';
 import { radius, space } from '../../theme/tokens';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function CountStepper({ count, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const styles = useStyles();
   const disabled = count === 0;
   const color = disabled ? 'outline' : 'text';

@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useMarks, useSetStar } from '../../hooks/queries/marks';
 import { useRuntime } from '../../hooks/runtime';
+import { useTexts } from '../../i18n/texts';
 import { IconButton } from '../IconButton';
 import { NoteSheet } from './NoteSheet';
 import { StarButton } from './StarButton';
 
 /** A question's star and note, for a screen's header. */
 export const MarkButtons = memo(({ questionId }: { questionId: string }): ReactElement => {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { overlay } = useRuntime();
   const marks = useMarks().data;
   const setStar = useSetStar();

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useMarks } from '../../hooks/queries/marks';
 import { useRuntime } from '../../hooks/runtime';
+import { useTexts } from '../../i18n/texts';
 import { TappableCard } from '../Card';
 import { Text } from '../Text';
 import { NoteSheet } from './NoteSheet';
 
 /** The question's note, if it has one. A tap opens the editor. */
 export function NoteCard({ questionId }: { questionId: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { overlay } = useRuntime();
   const note = useMarks().data?.notes.get(questionId);
   return (

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { isBlank, limitEdit, NOTE_LIMIT, noteLength } from '../../domain/note';
 import { useMarks, useSaveNote } from '../../hooks/queries/marks';
 import { useRuntime } from '../../hooks/runtime';
+import { useTexts } from '../../i18n/texts';
 import { themedStyles, useTheme } from '../../theme/theme';
 import { radius, size, space, typeScale } from '../../theme/tokens';
 import { Button } from '../Button';
@@ -14,7 +14,7 @@ import { Footer } from '../Screen/Bar';
 import { Text } from '../Text';
 
 export function NoteSheet({ questionId }: { questionId: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { overlay } = useRuntime();
   const { colors } = useTheme();
   const styles = useStyles();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTexts } from '../../i18n/texts';
 import { IconButton } from '../IconButton';
 
 interface Props {
@@ -8,7 +8,7 @@ interface Props {
 }
 
 export function StarButton({ isStarred, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <IconButton
       testID="star"

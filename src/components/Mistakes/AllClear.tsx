@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTexts } from '../../i18n/texts';
 import { useStack } from '../../navigation/routes';
 import { EmptyState } from '../EmptyState';
 
 export function AllClear(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const stack = useStack();
   return (
     <EmptyState

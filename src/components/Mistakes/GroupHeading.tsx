@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cite, type LawReference } from '../../domain/law';
 import type { MistakeGroup } from '../../domain/mistakes';
 import type { RoundScope } from '../../domain/quizRequest';
 import { useOpenLaw } from '../../hooks/useOpenLaw';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { useTheme } from '../../theme/theme';
 import { Button } from '../Button';
@@ -34,7 +34,7 @@ interface Props {
 }
 
 export function GroupHeading({ group, onStart }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { isCramped } = useTheme();
   return (
     <View testID="group" style={isCramped ? layout.lines : layout.row}>

@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   groupMistakes,
   type Mistake,
@@ -10,6 +9,7 @@ import {
 import type { RoundScope } from '../../domain/quizRequest';
 import { useRemovals } from '../../hooks/queries/mistakes';
 import { useStartQuiz } from '../../hooks/quiz/useStartQuiz';
+import { useTexts } from '../../i18n/texts';
 import { Card } from '../Card';
 import { Chips } from '../Chips';
 import { List } from '../Screen/List';
@@ -22,7 +22,6 @@ import { RoundCard } from './RoundCard';
 const VIEWS: MistakeView[] = ['hardest', 'topic', 'law'];
 
 interface Item {
-  id: string;
   mistake: Mistake;
   isRemoved: boolean;
   /** The group that this item opens, if it is the first of one. */
@@ -37,7 +36,6 @@ function arrange(book: MistakeBook, view: MistakeView, undoable: Mistake[]): Ite
       const mistakes = group.mistakes.filter(mistake => !removed.includes(mistake));
       const heading = view !== 'hardest' && mistakes.length > 0 ? { ...group, mistakes } : null;
       return group.mistakes.map((mistake, index) => ({
-        id: mistake.id,
         mistake,
         isRemoved: removed.includes(mistake),
         heading: index === 0 ? heading : null,
@@ -47,7 +45,7 @@ function arrange(book: MistakeBook, view: MistakeView, undoable: Mistake[]): Ite
 }
 
 export function MistakeList({ book }: { book: MistakeBook }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const startQuiz = useStartQuiz();
   const { removed, remove, undo } = useRemovals();
   const [view, setView] = useState<MistakeView>('hardest');
@@ -64,7 +62,7 @@ export function MistakeList({ book }: { book: MistakeBook }): ReactElement {
         {isRemoved ? (
           <RemovedRow mistake={mistake} onUndo={undo} />
         ) : (
-          <MistakeRow mistake={mistake} onRemove={remove} />
+          <MistakeRow key={mistake.id} mistake={mistake} onRemove={remove} />
         )}
       </>
     ),

@@ -1,9 +1,9 @@
 import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Mistake } from '../../domain/mistakes';
 import { rightTextOf } from '../../domain/question';
 import { useQuestion } from '../../hooks/queries/questions';
+import { useTexts } from '../../i18n/texts';
 import { useStack } from '../../navigation/routes';
 import { layout } from '../../theme/layout';
 import { themedStyles } from '../../theme/theme';
@@ -18,7 +18,7 @@ import { Text } from '../Text';
 import { WrongPick } from './WrongPick';
 
 function RightAnswer({ questionId }: { questionId: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <Loaded query={useQuestion(questionId)}>
       {question => (
@@ -36,7 +36,7 @@ interface Props {
 }
 
 export const MistakeRow = memo(({ mistake, onRemove }: Props): ReactElement => {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const stack = useStack();
   const styles = useStyles();
   const [isRevealed, setRevealed] = useState(false);

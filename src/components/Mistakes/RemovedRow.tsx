@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Mistake } from '../../domain/mistakes';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -15,7 +15,7 @@ interface Props {
 
 /** Stands where a removed mistake was, so that Undo has no deadline to race. */
 export function RemovedRow({ mistake, onUndo }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   useAnnouncement(t('mistakes.removed'));
   return (
     <Card testID={`removed-${mistake.id}`}>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SHORT_ROUND } from '../../domain/mistakes';
 import type { RoundScope } from '../../domain/quizRequest';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function RoundCard({ count, onStart }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <Card testID="round-card" style={layout.stack}>
       <View accessible style={layout.row}>

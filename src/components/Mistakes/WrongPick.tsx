@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LEFT_BLANK } from '../../domain/progress';
+import { useTexts } from '../../i18n/texts';
 import { Text } from '../Text';
 
 export function WrongPick({ text }: { text: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <Text variant="small" color="danger">
       {text === LEFT_BLANK ? t('question.leftBlank') : t('mistakes.youAnswered', { text })}

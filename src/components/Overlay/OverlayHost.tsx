@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/runtime';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { PromptDialog } from './PromptDialog';
 import { DismissStack } from './Scrim';
@@ -16,7 +16,7 @@ const TOAST_MS_PER_LETTER = 60;
  * above the screens, it also keeps a half-written note open when an exam times out.
  */
 export function OverlayHost(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { overlay } = useRuntime();
   const { panel, prompts, toast } = useStore(overlay);
   const [prompt] = prompts;

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRuntime } from '../../hooks/runtime';
 import { useEntrance } from '../../hooks/useEntrance';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { themedStyles } from '../../theme/theme';
 import { radius, space } from '../../theme/tokens';
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function Sheet({ title, onDismiss, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { overlay } = useRuntime();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { LawReference } from '../../domain/law';
 import type { FullQuestion } from '../../domain/question';
+import { useTexts } from '../../i18n/texts';
 import { Card } from '../Card';
 import { LawReferenceButton } from '../Law/LawReferenceButton';
 import { NoteCard } from '../Marks/NoteCard';
@@ -16,7 +16,7 @@ interface Props {
 
 /** All that stays hidden until the answer is known. */
 export function Explanation({ question, verdict, onOpenLaw }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { id, explanation, formerAnswer, law } = question;
   return (
     <>

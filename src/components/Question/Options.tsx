@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ShownOption } from '../../domain/options';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { themedStyles } from '../../theme/theme';
 import { TappableCard } from '../Card';
@@ -34,7 +34,7 @@ function verdictOn({ isCorrect, isChosen }: ShownOption, t: TFunction): Verdict 
 }
 
 export function Options({ options, onPick }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={t('question.options')} style={layout.stack}>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { themedStyles } from '../../theme/theme';
 import { radius, space } from '../../theme/tokens';
@@ -9,7 +9,7 @@ import { Text } from '../Text';
 
 /** A question's image, or a placeholder when it is missing or will not decode. */
 export function Picture({ dataUrl }: { dataUrl: string | null }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const styles = useStyles();
   const [brokenUrl, setBrokenUrl] = useState<string | null>(null);
 

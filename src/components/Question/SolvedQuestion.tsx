@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Answer } from '../../domain/attempt';
 import { optionsOf } from '../../domain/options';
 import type { FullQuestion } from '../../domain/question';
 import { useOpenLaw } from '../../hooks/useOpenLaw';
+import { useTexts } from '../../i18n/texts';
 import { Card } from '../Card';
 import { Notice } from '../Notice';
 import { Scroll } from '../Screen/Scroll';
@@ -20,7 +20,7 @@ interface Props {
 
 /** A question to read, with its right answer. Looking at it moves no progress. */
 export function SolvedQuestion({ question, answer }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { isInMistakes, correctStreak, timesSeen, timesCorrect } = question.progress;
   return (
     <Scroll key={question.id}>

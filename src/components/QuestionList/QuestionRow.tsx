@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { labelOf, type ListedQuestion } from '../../domain/question';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/tokens';
 import { TappableCard } from '../Card';
@@ -19,7 +19,7 @@ interface Props {
 
 export const QuestionRow = memo(
   ({ question, isStarred, note, onOpen, onStar }: Props): ReactElement => {
-    const { t } = useTranslation();
+    const { t } = useTexts();
     return (
       <View testID={`question-${question.id}`}>
         <TappableCard onPress={() => onOpen(question.id)}>

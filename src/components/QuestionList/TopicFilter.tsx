@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TopicSummary } from '../../domain/question';
+import { useTexts } from '../../i18n/texts';
 import { Chips, type Chip } from '../Chips';
 
 export type Filter = 'all' | 'archived' | `topic-${string}`;
@@ -17,7 +17,7 @@ function chip(value: Filter, label: string): Chip<Filter> {
 }
 
 export const TopicFilter = memo(({ topics, hasArchive, filter, onChange }: Props): ReactElement => {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const all = chip('all', t('questions.all'));
   const archived = chip('archived', t('questions.archived'));
   const byTopic = topics.map(({ id, title }) => chip(`topic-${id}`, title));

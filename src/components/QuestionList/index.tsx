@@ -1,15 +1,12 @@
-import { useCallback, type ReactElement, type Ref } from 'react';
-import type { FlatList } from 'react-native';
+import { useCallback, type ReactElement } from 'react';
 import type { ListedQuestion } from '../../domain/question';
 import { useMarks, useSetStar } from '../../hooks/queries/marks';
 import { useStack } from '../../navigation/routes';
-import { List } from '../Screen/List';
+import { List, type ListSlots } from '../Screen/List';
 import { QuestionRow } from './QuestionRow';
 
-interface Props {
+interface Props extends ListSlots {
   questions: ListedQuestion[];
-  empty: ReactElement;
-  ref?: Ref<FlatList<ListedQuestion>>;
 }
 
 /** Questions with their stars and notes. A row opens Question Detail. */
@@ -33,5 +30,5 @@ export function QuestionList({ questions, ...rest }: Props): ReactElement {
     ),
     [marks, open, setStar],
   );
-  return <List {...rest} items={questions} renderItem={renderItem} />;
+  return <List {...rest} items={questions} renderItem={renderItem} firstRows={4} />;
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/runtime';
 import { useDuration } from '../../hooks/useDuration';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -11,7 +11,7 @@ import { Text } from '../Text';
 const URGENT_SECONDS = 60;
 
 export function Countdown({ limitMs }: { limitMs: number }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const secondsLeft = useStore(useRuntime().quiz, ({ stopwatch }) =>
     Math.max(0, Math.ceil((limitMs - stopwatch.elapsedMs) / 1000)),
   );

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { answerAt, type Attempt } from '../../domain/attempt';
 import { isStudyMode } from '../../domain/quizRequest';
 import { useRuntime } from '../../hooks/runtime';
+import { useTexts } from '../../i18n/texts';
 import { themedStyles } from '../../theme/theme';
 import { radius } from '../../theme/tokens';
 import { Icon } from '../Icon';
@@ -33,7 +33,7 @@ interface Props {
 
 /** Each cell watches the quiz by itself, so that an answer redraws two cells and not the strip. */
 export const MapCell = memo(({ position, width, onPress }: Props): ReactElement => {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { quiz } = useRuntime();
   const styles = useStyles();
   const state = useStore(quiz, ({ sitting }) => stateAt(sitting?.attempt, position));

@@ -1,19 +1,22 @@
 import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { useSitting } from '../../hooks/quiz/useSitting';
 import { useRuntime } from '../../hooks/runtime';
 import { useSafely } from '../../hooks/useSafely';
+import { useTexts } from '../../i18n/texts';
 import { useTheme } from '../../theme/theme';
 import { size, space } from '../../theme/tokens';
+import { afterFrame } from '../../utils/afterFrame';
 import { CELL_GAP, MapCell } from './MapCell';
 
 const DIGIT_WIDTH = 10;
 
 /** The strip of question numbers. It follows the current question. */
-export const QuestionMap = memo(({ total }: { total: number }): ReactElement => {
-  const { t } = useTranslation();
+export const QuestionMap = memo((): ReactElement => {
+  const { t } = useTexts();
   const { quiz } = useRuntime();
   const { fontScale, columnWidth } = useTheme();
+  const total = useSitting(({ attempt }) => attempt.total);
   const safely = useSafely();
   const list = useRef<FlatList<number>>(null);
   const positions = useMemo(() => Array.from({ length: total }, (_, index) => index), [total]);
@@ -33,7 +36,8 @@ export const QuestionMap = memo(({ total }: { total: number }): ReactElement => 
       quiz.subscribe(({ sitting }, previous) => {
         const position = sitting?.attempt.position;
         if (position !== previous.sitting?.attempt.position) {
-          list.current?.scrollToOffset({ offset: firstCellFor(position) * step, animated: false });
+          const offset = firstCellFor(position) * step;
+          afterFrame(() => list.current?.scrollToOffset({ offset, animated: false }));
         }
       }),
     [quiz, firstCellFor, step],

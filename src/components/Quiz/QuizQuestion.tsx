@@ -1,14 +1,16 @@
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { optionsInAttempt } from '../../domain/options';
 import { STREAK_AFTER } from '../../domain/progress';
-import { rightTextOf } from '../../domain/question';
+import { rightTextOf, type FullQuestion } from '../../domain/question';
 import { isStudyMode } from '../../domain/quizRequest';
 import type { QuizControls } from '../../hooks/quiz/useQuizControls';
+import { useSitting } from '../../hooks/quiz/useSitting';
 import { useRuntime } from '../../hooks/runtime';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { Sitting } from '../../store/quiz';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { layout } from '../../theme/layout';
+import { afterFrame } from '../../utils/afterFrame';
 import { LawSheet } from '../Law/LawSheet';
 import { Explanation } from '../Question/Explanation';
 import { Options } from '../Question/Options';
@@ -19,37 +21,51 @@ import { Verdict } from './Verdict';
 /** How much of the options stays in sight above a long explanation. */
 const CONTEXT_HEIGHT = 96;
 
-interface Props extends Sitting {
-  onPick: QuizControls['pick'];
-}
-
-export function QuizQuestion({ attempt, question, onPick }: Props): ReactElement {
-  const { overlay } = useRuntime();
-  const scroll = useRef<ScrollView>(null);
+export function QuizQuestion({ onPick }: { onPick: QuizControls['pick'] }): ReactElement {
+  const { quiz, overlay } = useRuntime();
+  const { attempt, question } = useSitting(sitting => sitting);
+  const scrolling = useScrollReset<ScrollView>(question.id, scroll =>
+    scroll.scrollTo({ y: 0, animated: false }),
+  );
   useAnnouncement(question.text);
+  useEffect(() => afterFrame(quiz.readAhead), [quiz, question]);
 
   const isStudy = isStudyMode(attempt.mode);
   const revealed = isStudy ? attempt.answers.get(question.id) : undefined;
   const { isInMistakes, correctStreak } = question.progress;
   const streakBefore = isStudy && isInMistakes ? correctStreak : null;
 
+  // A press belongs to the question that was on screen when the finger came down.
+  const touched = useRef<FullQuestion>(null);
+  function noteTouch(): boolean {
+    touched.current = question;
+    return false;
+  }
+  function pick(optionIndex: number): void {
+    onPick(touched.current ?? question, optionIndex);
+    touched.current = null;
+  }
+
   async function showExplanation({ nativeEvent }: LayoutChangeEvent): Promise<void> {
     const y = nativeEvent.layout.y - CONTEXT_HEIGHT;
-    scroll.current?.scrollTo({ y, animated: !(await AccessibilityInfo.isReduceMotionEnabled()) });
+    const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
+    scrolling.ref.current?.scrollTo({ y, animated });
   }
 
   return (
-    <Scroll ref={scroll}>
+    <Scroll {...scrolling}>
       <QuestionCard
         question={question}
         streak={revealed ? STREAK_AFTER[revealed.effect ?? 'none'] : streakBefore}
       />
-      <Options
-        options={optionsInAttempt(question, attempt)}
-        onPick={revealed ? undefined : index => onPick(question, index)}
-      />
+      <View onStartShouldSetResponderCapture={revealed ? undefined : noteTouch}>
+        <Options
+          options={optionsInAttempt(question, attempt)}
+          onPick={revealed ? undefined : pick}
+        />
+      </View>
       {revealed && (
-        <View onLayout={showExplanation} style={layout.stack}>
+        <View key={question.id} onLayout={showExplanation} style={layout.stack}>
           <Explanation
             question={question}
             verdict={<Verdict answer={revealed} rightText={rightTextOf(question)} />}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
 import type { Answer } from '../../domain/attempt';
 import { STREAK_AFTER } from '../../domain/progress';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useEntrance } from '../../hooks/useEntrance';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { Icon } from '../Icon';
 import { StreakDots } from '../Streak/StreakDots';
@@ -17,7 +17,7 @@ interface Props {
 
 /** Says what an answer did, to the eye and to a screen reader. */
 export function Verdict({ answer, rightText }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const effect = answer.effect ?? 'none';
   const streak = STREAK_AFTER[effect];
   const verdict = t(answer.isCorrect ? 'question.right' : 'question.wrong');

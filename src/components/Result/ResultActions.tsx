@@ -1,16 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { retryRequest } from '../../domain/attempt';
 import { roundOver } from '../../domain/quizRequest';
 import { questionsWith, type AttemptResult } from '../../domain/result';
 import { useStartQuiz } from '../../hooks/quiz/useStartQuiz';
+import { useTexts } from '../../i18n/texts';
 import { useStack } from '../../navigation/routes';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { Footer } from '../Screen/Bar';
 
 export function ResultActions({ result }: { result: AttemptResult }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const stack = useStack();
   const startQuiz = useStartQuiz('replace');
   const { attempt, remainingIds, mistakeCount } = result;

@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { cite, type LawReference } from '../../domain/law';
 import { STREAK_AFTER } from '../../domain/progress';
 import {
@@ -11,6 +10,7 @@ import {
   type Outcome,
 } from '../../domain/result';
 import { useOpenLaw } from '../../hooks/useOpenLaw';
+import { useTexts } from '../../i18n/texts';
 import { useStack } from '../../navigation/routes';
 import { Card } from '../Card';
 import { Heading } from '../Heading';
@@ -24,11 +24,10 @@ import { StreakDots } from '../Streak/StreakDots';
 import { Text } from '../Text';
 import { ScoreCard } from './ScoreCard';
 
-type Item = { id: string } & (
+type Item =
   | { kind: 'heading'; outcome: Outcome }
   | { kind: 'question'; question: AnsweredQuestion }
-  | { kind: 'law'; law: LawReference }
-);
+  | { kind: 'law'; law: LawReference };
 
 function sectionOf(result: AttemptResult, outcome: Outcome): Item[] {
   const questions = questionsWith(result, outcome);
@@ -38,18 +37,18 @@ function sectionOf(result: AttemptResult, outcome: Outcome): Item[] {
   const laws =
     result.attempt.mode === 'mistakes' && outcome === 'wrong' ? lawToReread(questions) : [];
   return [
-    { kind: 'heading', id: `heading ${outcome}`, outcome },
+    { kind: 'heading', outcome },
     ...questions.map((question): Item => ({
       kind: 'question',
-      id: `question ${question.id}`,
+
       question,
     })),
-    ...laws.map((law, index): Item => ({ kind: 'law', id: `law ${index}`, law })),
+    ...laws.map((law): Item => ({ kind: 'law', law })),
   ];
 }
 
 export function ResultList({ result }: { result: AttemptResult }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const stack = useStack();
   const openLaw = useOpenLaw();
   const { attempt, mistakeCount } = result;

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Attempt } from '../../domain/attempt';
 import { outcomesOf, questionsWith, type AttemptResult, type Outcome } from '../../domain/result';
 import { percent } from '../../domain/statistics';
 import { useDuration } from '../../hooks/useDuration';
+import { useTexts } from '../../i18n/texts';
 import type { ColorName } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { Card } from '../Card';
@@ -30,7 +30,7 @@ function reasonFor({ state, total, correct, maxErrors }: Attempt, t: TFunction):
 }
 
 function Headline({ attempt }: { attempt: Attempt }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { passed, correct, total } = attempt;
   if (passed === null) {
     return (
@@ -66,7 +66,7 @@ function Headline({ attempt }: { attempt: Attempt }): ReactElement {
 }
 
 export function ScoreCard({ result }: { result: AttemptResult }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { attempt } = result;
   const answered = [...attempt.answers.values()].filter(
     answer => answer.chosenIndex !== null,

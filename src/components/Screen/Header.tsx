@@ -1,18 +1,18 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTexts } from '../../i18n/texts';
 import { useStack } from '../../navigation/routes';
 import { size, space } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
 export interface HeaderProps {
-  title: string;
+  title: ReactNode;
   actions?: ReactNode;
 }
 
 const BackButton = memo((): ReactElement => {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const stack = useStack();
   return (
     <IconButton

@@ -1,10 +1,9 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 import { layout } from '../../theme/layout';
 import { useContentStyle } from './insets';
 
-interface Props {
-  children: ReactNode;
+interface Props extends Pick<ScrollViewProps, 'children' | 'onScroll' | 'scrollEventThrottle'> {
   ref?: Ref<ScrollView>;
 }
 

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
+import { useTexts } from '../../i18n/texts';
 import { themedStyles, useTheme } from '../../theme/theme';
 import { radius, size, space, typeScale } from '../../theme/tokens';
 import { Icon } from '../Icon';
@@ -13,9 +13,10 @@ interface Props {
 }
 
 export function SearchBox({ label, query, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { colors, isCramped } = useTheme();
   const styles = useStyles();
+  const clear = useCallback(() => onChange(''), [onChange]);
   return (
     <View style={styles.box}>
       <Icon name="search" color="muted" />
@@ -32,12 +33,7 @@ export function SearchBox({ label, query, onChange }: Props): ReactElement {
         style={styles.input}
       />
       {query !== '' && (
-        <IconButton
-          icon="close"
-          color="muted"
-          label={t('common.clearSearch')}
-          onPress={() => onChange('')}
-        />
+        <IconButton icon="close" color="muted" label={t('common.clearSearch')} onPress={clear} />
       )}
     </View>
   );

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRuntime } from '../../hooks/runtime';
 import { useSafely } from '../../hooks/useSafely';
 import { LANGUAGES } from '../../i18n/language';
+import { useTexts } from '../../i18n/texts';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 
 export function LanguageButtons(): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language: current } = useTexts();
   const { settings } = useRuntime();
   const safely = useSafely();
   return (
@@ -19,8 +19,8 @@ export function LanguageButtons(): ReactElement {
             key={language}
             testID={`language-${language}`}
             role="radio"
-            aria-checked={language === i18n.language}
-            kind={language === i18n.language ? 'primary' : 'secondary'}
+            aria-checked={language === current}
+            kind={language === current ? 'primary' : 'secondary'}
             label={t(`settings.languages.${language}`)}
             onPress={() => safely(() => settings.save('language', language))}
           />

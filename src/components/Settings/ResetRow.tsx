@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../hooks/runtime';
+import { useTexts } from '../../i18n/texts';
 import { SettingRow } from './SettingRow';
 
 interface Props {
@@ -9,7 +9,7 @@ interface Props {
 }
 
 export function ResetRow({ subject, reset }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { overlay } = useRuntime();
 
   async function askAndReset(): Promise<void> {

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/runtime';
+import { useTexts } from '../../i18n/texts';
 import { useTheme } from '../../theme/theme';
 import { Button } from '../Button';
 import { Dialog } from '../Overlay/Dialog';
 import { ProgressBar } from '../ProgressBar';
 
 export function UpdateDialog(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { update } = useRuntime();
   const { colors } = useTheme();
   const { kind = 'checking', share = null } = useStore(update, state => state.step) ?? {};

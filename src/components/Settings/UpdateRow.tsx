@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { isInstant } from '../../domain/time';
 import { useBank, useRuntime } from '../../hooks/runtime';
 import { useUpdateCheck } from '../../hooks/useUpdateCheck';
+import { useTexts } from '../../i18n/texts';
 import { SettingRow } from './SettingRow';
 import { UpdateDialog } from './UpdateDialog';
 
 export function UpdateRow(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { version, publishedAt } = useBank();
   const checkedAt = useStore(useRuntime().settings, state => state.lastUpdateCheck);
   const lines = [

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { Button } from '../Button';
 import { Footer } from '../Screen/Bar';
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function StartFooter({ count, onStart }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <Footer>
       <Text testID="test-size" variant="caption" color="muted" style={layout.centredText}>

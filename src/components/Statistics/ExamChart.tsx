@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { percent, type ExamScore } from '../../domain/statistics';
 import { formatDate } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { useTheme } from '../../theme/theme';
 import { space } from '../../theme/tokens';
@@ -15,7 +15,7 @@ import { usePercentAxis } from './usePercentAxis';
 const MIN_DOT_SPACING = 8;
 
 export function ExamChart({ exams }: { exams: ExamScore[] }): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTexts();
   const { colors } = useTheme();
   const axis = usePercentAxis();
   const scores = exams.map(percent);
@@ -23,7 +23,7 @@ export function ExamChart({ exams }: { exams: ExamScore[] }): ReactElement {
   const spacing = (axis.width - 2 * margin) / Math.max(1, exams.length - 1);
   const hasDots = exams.length === 1 || spacing >= MIN_DOT_SPACING;
   const ends = [...exams.slice(0, 1), ...exams.slice(-1)];
-  const dates = new Set(ends.map(({ finishedAt }) => formatDate(finishedAt, i18n.language)));
+  const dates = new Set(ends.map(({ finishedAt }) => formatDate(finishedAt, language)));
 
   return (
     <>
@@ -41,7 +41,9 @@ export function ExamChart({ exams }: { exams: ExamScore[] }): ReactElement {
       >
         <LineChart
           {...axis}
-          data={exams.map(exam => ({
+          // The library mounts a label for each point of its first series, and none for the second.
+          data={[{ value: scores[0], hideDataPoint: true }]}
+          data2={exams.map(exam => ({
             value: percent(exam),
             dataPointColor: exam.passed ? colors.success : colors.danger,
           }))}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { percent, type TopicAccuracy } from '../../domain/statistics';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { useTheme } from '../../theme/theme';
 import { radius, space } from '../../theme/tokens';
@@ -14,7 +14,7 @@ const MIN_SLOT = 16;
 
 /** Bars carry numbers and a list names them, since topic titles are too long for an axis. */
 export function TopicChart({ topics }: { topics: TopicAccuracy[] }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { colors, isCramped } = useTheme();
   const axis = usePercentAxis();
   const slot = Math.max(MIN_SLOT, axis.width / (topics.length + 0.5));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Progress } from '../../domain/progress';
+import { useTexts } from '../../i18n/texts';
 import { Icon } from '../Icon';
 import { StreakDots } from './StreakDots';
 
@@ -13,7 +13,7 @@ const MARKS = {
 
 /** The user's state on a question: its streak while it is a mistake, else its last result. */
 export function ProgressMark({ progress }: { progress: Progress }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return progress.isInMistakes ? (
     <StreakDots streak={progress.correctStreak} />
   ) : (

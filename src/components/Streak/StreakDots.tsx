@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { STREAK_TO_CLEAR } from '../../domain/progress';
+import { useTexts } from '../../i18n/texts';
 import { themedStyles } from '../../theme/theme';
 import { radius } from '../../theme/tokens';
 
 export function StreakDots({ streak }: { streak: number }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const styles = useStyles();
   return (
     <View

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isHard } from '../../domain/mistakes';
 import { STREAK_TO_CLEAR } from '../../domain/progress';
+import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
@@ -10,7 +10,7 @@ import { StreakDots } from './StreakDots';
 
 /** Where a mistake stands: its streak, and how often it has been missed. */
 export function StreakLine({ streak, misses }: { streak: number; misses: number }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <View style={layout.spread}>
       <StreakDots streak={streak} />

@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTexts } from '../../i18n/texts';
 import type { TabRoutes } from '../../navigation/routes';
 import type { IconName } from '../../theme/icons';
 import { themedStyles, useTheme } from '../../theme/theme';
@@ -23,7 +23,7 @@ interface Props extends Pick<BottomTabBarProps, 'navigation'> {
 }
 
 export const TabBar = memo(({ activeIndex, navigation }: Props): ReactElement => {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { isCramped } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const styles = useStyles();

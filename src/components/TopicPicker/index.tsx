@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { countQuestions, type TopicSummary } from '../../domain/question';
+import { useTexts } from '../../i18n/texts';
 import { CheckCard } from '../CheckCard';
 
 interface Props {
@@ -10,7 +10,7 @@ interface Props {
 }
 
 export function TopicPicker({ topics, chosen, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <>
       <CheckCard

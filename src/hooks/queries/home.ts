@@ -2,16 +2,14 @@ import { useFocusEffect } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { countFavourites } from '../../db/favourites';
-import { countHalfCleared, countMistakes, readDueRechecks } from '../../db/mistakes';
+import { countMistakes, readDueRechecks, type MistakeCounts } from '../../db/mistakes';
 import { readStages } from '../../db/progress';
 import type { Stage } from '../../domain/question';
 import { useRead } from './cache';
 
 const RECHECK_POLL_MS = 60_000;
 
-export interface HomeSummary {
-  mistakes: number;
-  halfCleared: number;
+export interface HomeSummary extends MistakeCounts {
   favourites: number;
   rechecks: number;
   /** Read only when there are no mistakes, since the banner offers those first. */
@@ -20,14 +18,13 @@ export interface HomeSummary {
 
 export function useHomeSummary(): UseQueryResult<HomeSummary> {
   const query = useRead(['progress', 'home'], async ({ db, categoryId, now }) => {
-    const [mistakes, halfCleared, favourites, due] = await Promise.all([
+    const [counts, favourites, due] = await Promise.all([
       countMistakes(db, categoryId),
-      countHalfCleared(db, categoryId),
       countFavourites(db, categoryId),
       readDueRechecks(db, categoryId, now),
     ]);
-    const stages = mistakes === 0 ? await readStages(db, categoryId) : [];
-    return { mistakes, halfCleared, favourites, rechecks: due.length, stages };
+    const stages = counts.mistakes === 0 ? await readStages(db, categoryId) : [];
+    return { ...counts, favourites, rechecks: due.length, stages };
   });
 
   // A re-check falls due with no write to announce it.

@@ -7,11 +7,11 @@ import { useRead } from './cache';
 export function useResult(attemptId: string): UseQueryResult<AttemptResult> {
   return useRead(['progress', 'result', attemptId], async ({ db, categoryId }) => {
     const attempt = await readAttempt(db, attemptId);
-    const [questions, remainingIds, mistakeCount] = await Promise.all([
+    const [questions, remainingIds, { mistakes }] = await Promise.all([
       readAnsweredQuestions(db, attempt),
       readMistakesAmong(db, attempt.questionIds),
       countMistakes(db, categoryId),
     ]);
-    return { attempt, questions, remainingIds, mistakeCount };
+    return { attempt, questions, remainingIds, mistakeCount: mistakes };
   });
 }

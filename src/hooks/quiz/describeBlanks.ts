@@ -1,13 +1,14 @@
 import type { TFunction } from 'i18next';
-import { blankCount, type Attempt } from '../../domain/attempt';
+import { blankCount } from '../../domain/attempt';
 import { isStudyMode } from '../../domain/quizRequest';
+import { attemptInProgress, type QuizStore } from '../../store/quiz';
 
 /** What the user should know before finishing, or null when there is nothing to warn of. */
-export function describeBlanks(attempt: Attempt, t: TFunction): string | null {
-  const count = blankCount(attempt);
-  if (count === 0 || isStudyMode(attempt.mode)) {
+export function describeBlanks(quiz: QuizStore, t: TFunction): string | null {
+  const attempt = attemptInProgress(quiz.getState());
+  if (!attempt || blankCount(attempt) === 0 || isStudyMode(attempt.mode)) {
     return null;
   }
-  const blanks = t('quiz.blanks', { count });
+  const blanks = t('quiz.blanks', { count: blankCount(attempt) });
   return attempt.mode === 'exam' ? `${blanks} ${t('quiz.blanksInExam')}` : blanks;
 }

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Question } from '../../domain/bank/schema';
 import { createTapGate } from '../../domain/tapGate';
-import { attemptInProgress } from '../../store/quiz';
+import { useTexts } from '../../i18n/texts';
 import { useRuntime } from '../runtime';
 import { useSafely } from '../useSafely';
 import { describeBlanks } from './describeBlanks';
@@ -16,7 +15,7 @@ export interface QuizControls {
 export function useQuizControls(): QuizControls {
   const { quiz, overlay, services } = useRuntime();
   const safely = useSafely();
-  const { t } = useTranslation();
+  const { t } = useTexts();
 
   return useMemo(() => {
     const accepts = createTapGate();
@@ -29,8 +28,7 @@ export function useQuizControls(): QuizControls {
     async function mayFinish(): Promise<boolean> {
       // Waits for picks that are still being stored, so that the count of blanks is true.
       await quiz.tick();
-      const attempt = attemptInProgress(quiz.getState());
-      const message = attempt && describeBlanks(attempt, t);
+      const message = describeBlanks(quiz, t);
       if (!message) {
         return true;
       }

@@ -1,24 +1,31 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffectEvent, useLayoutEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { isUnderWay, type Attempt } from '../../domain/attempt';
+import { isUnderWay } from '../../domain/attempt';
+import { useTexts } from '../../i18n/texts';
 import { useStack } from '../../navigation/routes';
 import { useRuntime } from '../runtime';
 import { useSafely } from '../useSafely';
 import { describeBlanks } from './describeBlanks';
+import { useSitting } from './useSitting';
 
 /** The ways out of a quiz: Back, which asks first, and the end of the attempt. */
-export function useQuizExit(attempt: Attempt): void {
+export function useQuizExit(): void {
   const { quiz, overlay } = useRuntime();
   const stack = useStack();
   const safely = useSafely();
-  const { t } = useTranslation();
+  const { t } = useTexts();
 
-  usePreventRemove(isUnderWay(attempt), async ({ data }) => {
+  const { attemptId, state, hasAnswers } = useSitting(({ attempt }) => ({
+    attemptId: attempt.id,
+    state: attempt.state,
+    hasAnswers: isUnderWay(attempt),
+  }));
+
+  usePreventRemove(hasAnswers, async ({ data }) => {
     const choice = await overlay.ask({
       icon: 'pause',
       title: t('quiz.leaveTitle'),
-      message: [t('quiz.leaveMessage'), describeBlanks(attempt, t)].filter(Boolean).join('\n\n'),
+      message: [t('quiz.leaveMessage'), describeBlanks(quiz, t)].filter(Boolean).join('\n\n'),
       choices: {
         confirm: t('quiz.later'),
         alternative: t('quiz.finish'),
@@ -35,14 +42,14 @@ export function useQuizExit(attempt: Attempt): void {
   const leave = useEffectEvent(() => {
     // Time can end an attempt under a question about it, which then has no meaning.
     overlay.dismissPrompts();
-    if (attempt.state === 'abandoned') {
+    if (state === 'abandoned') {
       overlay.toast(t('quiz.expired'));
       stack.popTo('Tabs', { screen: 'Home' });
     } else {
-      stack.replace('Result', { attemptId: attempt.id });
+      stack.replace('Result', { attemptId });
     }
   });
-  const hasEnded = attempt.state !== 'inProgress';
+  const hasEnded = state !== 'inProgress';
   useLayoutEffect(() => {
     if (hasEnded) {
       leave();

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTexts } from '../../i18n/texts';
 import { useStack } from '../../navigation/routes';
 import { attemptInProgress } from '../../store/quiz';
 import { useRuntime } from '../runtime';
@@ -8,7 +8,7 @@ export function useResumeQuiz(): () => void {
   const { quiz, settings, overlay } = useRuntime();
   const stack = useStack();
   const safely = useSafely();
-  const { t } = useTranslation();
+  const { t } = useTexts();
 
   return () =>
     safely(async () => {

@@ -1,7 +1,7 @@
 import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isUnderWay } from '../../domain/attempt';
 import type { QuizRequest } from '../../domain/quizRequest';
+import { useTexts } from '../../i18n/texts';
 import { useStack } from '../../navigation/routes';
 import { attemptInProgress } from '../../store/quiz';
 import { useCategoryId, useRuntime } from '../runtime';
@@ -15,7 +15,7 @@ export function useStartQuiz(
   const categoryId = useCategoryId();
   const stack = useStack();
   const safely = useSafely();
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isStarting = useRef(false);
 
   return useCallback(
