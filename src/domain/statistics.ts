@@ -29,6 +29,16 @@ export function percent({ correct, total }: Tally): number {
   return Math.round((correct * 100) / total);
 }
 
+export const TREND_SPAN = 10;
+
+/** Each score averaged with those just before it. */
+export function movingAverage(scores: number[]): number[] {
+  return scores.map((_, index) => {
+    const recent = scores.slice(Math.max(0, index + 1 - TREND_SPAN), index + 1);
+    return recent.reduce((sum, score) => sum + score) / recent.length;
+  });
+}
+
 export function rangeStart(range: Range, now: Instant): Instant | null {
   return range === 'all' ? null : startOfLastDays(now, range === 'week' ? 7 : 30);
 }

@@ -1,4 +1,4 @@
-const DOUBLE_TAP_MS = 250;
+export const DOUBLE_TAP_MS = 250;
 
 /** Makes a judge of whether a tap counts. A dropped tap does not extend the wait. */
 export function createTapGate(): (tappedAt: number) => boolean {

@@ -1,12 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
-import { isStudyMode } from '../domain/quizRequest';
 import { useTexts } from '../i18n/texts';
 import { refresh } from './queries/cache';
 import { useRuntime } from './runtime';
 
-/** Keeps stores and queries in step with the connection, the foreground and the quiz. */
+/** Keeps stores and queries in step with the connection, the foreground and an attempt's end. */
 export function useAppEvents(): void {
   const { services, connection, quiz, overlay, hasAbandonedAttempt } = useRuntime();
   const client = useQueryClient();
@@ -24,11 +23,7 @@ export function useAppEvents(): void {
     () =>
       quiz.subscribe(({ sitting }, previous) => {
         const [before, after] = [previous.sitting?.attempt, sitting?.attempt];
-        if (!after || after.id !== before?.id) {
-          return;
-        }
-        const hasCounted = isStudyMode(after.mode) && after.answers !== before.answers;
-        if (hasCounted || after.state !== before.state) {
+        if (after?.id === before?.id && after?.state !== before?.state) {
           void refresh(client, 'progress');
         }
       }),

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { OverlayHost } from '../components/Overlay/OverlayHost';
 import { catchUp } from '../hooks/queries/cache';
 import { useAppEvents } from '../hooks/useAppEvents';
@@ -23,7 +24,10 @@ export function Navigation(): ReactElement {
     <NavigationContainer
       theme={theme}
       documentTitle={{ enabled: false }}
-      onStateChange={() => catchUp(client)}
+      onStateChange={() => {
+        Keyboard.dismiss();
+        catchUp(client);
+      }}
     >
       <RootStack />
       <OverlayHost />

@@ -8,7 +8,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import Database from 'lucide-react-native/icons/database';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -46,7 +45,6 @@ import X from 'lucide-react-native/icons/x';
 export const icons = {
   archive: Archive,
   back: ChevronLeft,
-  bank: Database,
   blank: CircleDashed,
   box: Square,
   boxChecked: SquareCheck,

@@ -81,20 +81,17 @@ export class App {
     const question = await this.currentQuestion();
     const text = question.options.find((_, index) => (index === question.correctIndex) === isRight);
     await this.pass(AFTER_DOUBLE_TAP_MS);
-    const option = await this.option(text).elementHandle();
-    await option.click();
-    await expect
-      .poll(() => option.evaluate(node => !node.isConnected || node.ariaChecked === 'true'), {
-        intervals: [20],
-      })
-      .toBe(true);
+    const title = this.page.getByRole('heading');
+    const position = await title.textContent();
+    await this.option(text).click();
+    const picked = this.page.getByRole('radio', { name: text, exact: true, checked: true });
+    await expect(picked.or(title.filter({ hasNotText: position }))).toBeVisible();
     return question;
   }
 
   async next() {
-    const before = await this.id('question-text').elementHandle();
     await this.tap('next');
-    await before.waitForElementState('hidden');
+    await expect(this.id('explanation')).toBeHidden();
   }
 
   /** Answers in a row, in any mode: "+" rightly and "-" wrongly. Gives the questions' ids. */

@@ -189,6 +189,7 @@ for (const [reducedMotion, isAnimated] of [
   }) => {
     await page.emulateMedia({ reducedMotion });
     await app.tap('tile-training', 'stage-law');
+    await expect(app.id('question-text')).toBeVisible();
     await page.clock.pauseAt(new Date('2027-03-10T10:00:00Z'));
     await app.play('-');
     await page.clock.runFor(100);

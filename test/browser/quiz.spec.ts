@@ -53,13 +53,27 @@ test.describe(() => {
     await page.evaluate(() => (window.uptime = 400));
     await app.option('Also wrong for a2').hover();
     await page.mouse.down();
-    await app.option('Right for a2').dispatchEvent('click');
+    await app.id('map-3').dispatchEvent('click');
     await expect(app.text('Question 3 of 4')).toBeVisible();
     await page.evaluate(() => (window.uptime = 800));
     await page.mouse.up();
     await app.id('finish').click();
-    await expect(app.id('dialog')).toContainText('2 questions are unanswered.');
-    expect(await storedPicks(app)).toMatchObject([{ chosenIndex: 0 }, { chosenIndex: 0 }]);
+    await expect(app.id('dialog')).toContainText('3 questions are unanswered.');
+    expect(await storedPicks(app)).toEqual([{ questionId: 'a1', chosenIndex: 0 }]);
+  });
+
+  test('a double tap on Finish does not go through to the Result', async ({ app, page }) => {
+    await app.tap('tile-training', 'stage-law');
+    await app.play('+');
+    const { x, y } = await app.id('finish').boundingBox();
+    await page.clock.pauseAt(new Date('2027-03-10T10:00:00Z'));
+    await page.mouse.click(x + 20, y + 20);
+    await expect(app.id('go-home')).toBeVisible();
+    await page.mouse.click(x + 20, y + 20);
+    await page.clock.runFor(250);
+    await expect(app.id('go-home')).toHaveCSS('pointer-events', 'auto');
+    await page.mouse.click(x + 20, y + 20);
+    await expect(app.id('tile-exam')).toBeVisible();
   });
 
   test('Resume restores the category, picks, position and time after a kill', async ({ app }) => {

@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { edited, smallBank } from '../support/banks';
 import { PHONE } from '../support/chromium';
 import { DAY } from '../support/time';
 import { expect, test } from './app';
@@ -49,9 +50,9 @@ function findLayoutFaults() {
   ];
 }
 
-for (const [look, { address, ...options }] of Object.entries(LOOKS)) {
+for (const [look, { address, ...device }] of Object.entries(LOOKS)) {
   test.describe(`every screen is accessible and fits: ${look}`, () => {
-    test.use({ ...options, contextOptions: { reducedMotion: 'reduce' } });
+    test.use({ ...device, contextOptions: { reducedMotion: 'reduce' } });
     test.slow();
 
     /** Also leaves a picture in test-results/screens, for a person to look at. */
@@ -148,7 +149,7 @@ for (const [look, { address, ...options }] of Object.entries(LOOKS)) {
       await app.tap('close-sheet', 'finish', 'go-home', 'tile-legislation');
       await inspect(app, 'law-documents', app.id('document-fz-150'));
       await app.tap('document-fz-150');
-      await inspect(app, 'law-document', app.id('official-link'));
+      await inspect(app, 'law-document', app.id(/^provision-/));
       await app.tap('back', 'view-mustRead');
       await app
         .id(/^provision-/)
@@ -197,6 +198,24 @@ for (const [look, { address, ...options }] of Object.entries(LOOKS)) {
       await app.tap('star');
       await expect(app.id('start')).toBeHidden();
       await inspect(app, 'lists-favourites-empty', app.id('back'));
+    });
+
+    test('the longest texts', async ({ app }) => {
+      const filled = (start, length) => start.padEnd(length, ' несовершеннолетних с оружием');
+      const options = ['Да', 'Нет', 'Иногда'].map(start => filled(start, 830));
+      const a1 = { text: filled('Можно ли', 1200), options, explanation: filled('Потому', 900) };
+      await app.install({ ...address, bank: edited(smallBank(), { a1 }) });
+      await app.tap('tile-training', 'stage-law');
+      await inspect(app, 'long-question', app.id('question-text'));
+      await app.play('-');
+      await expect(app.id('verdict')).toBeInViewport();
+      await inspect(app, 'long-verdict', app.id('verdict'));
+      await app.next();
+      await expect(app.id('question-text')).toBeInViewport();
+      await app.tap('finish');
+      await inspect(app, 'long-result', app.id('retry'));
+      await app.tap('go-home', 'tile-mistakes', 'reveal');
+      await inspect(app, 'long-mistake', app.id('reveal'));
     });
 
     test('statistics, settings and an update', async ({ app }) => {

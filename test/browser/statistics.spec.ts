@@ -55,7 +55,7 @@ for (const exams of [1, 3, 300]) {
     expect((await chart.getAttribute('aria-label')).match(/%/g)).toHaveLength(exams);
     const line = await chart
       .locator(exams === 1 ? 'circle' : 'path')
-      .first()
+      .last()
       .boundingBox();
     const frame = await chart.boundingBox();
     expect(line.x + line.width).toBeLessThan(frame.x + frame.width);

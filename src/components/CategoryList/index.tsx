@@ -4,6 +4,7 @@ import { useBank, useCategoryId, useRuntime } from '../../hooks/runtime';
 import { useSafely } from '../../hooks/useSafely';
 import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
+import { useTheme } from '../../theme/theme';
 import { TappableCard } from '../Card';
 import { RadioRing } from '../RadioRing';
 import { Text } from '../Text';
@@ -14,6 +15,7 @@ export function CategoryList({ onChosen }: { onChosen?(): void }): ReactElement 
   const { settings } = useRuntime();
   const { categories } = useBank();
   const chosenId = useCategoryId();
+  const { isCramped } = useTheme();
   const safely = useSafely();
 
   async function choose(id: string): Promise<void> {
@@ -31,7 +33,7 @@ export function CategoryList({ onChosen }: { onChosen?(): void }): ReactElement 
           role="radio"
           aria-checked={id === chosenId}
           onPress={() => choose(id)}
-          style={layout.row}
+          style={!isCramped && layout.row}
         >
           <RadioRing isChosen={id === chosenId} />
           <Text variant="button" style={layout.fill}>

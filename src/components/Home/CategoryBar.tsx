@@ -32,12 +32,12 @@ export function CategoryBar(): ReactElement {
     );
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isCramped && styles.stacked]}>
       <TappableCard
         testID="switch-category"
         accessibilityHint={t('category.change')}
         onPress={openSwitcher}
-        style={[layout.row, styles.switcher]}
+        style={[layout.row, styles.switcher, isCramped && styles.wide]}
       >
         {!isCramped && <Icon name="target" size={28} />}
         <View style={layout.fill}>
@@ -60,6 +60,8 @@ export function CategoryBar(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingTop: space.gap },
+  stacked: { flexWrap: 'wrap-reverse', justifyContent: 'flex-end' },
+  wide: { minWidth: '100%' },
   switcher: {
     flex: 1,
     gap: space.sm,

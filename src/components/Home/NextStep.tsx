@@ -1,15 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/shallow';
+import type { Attempt } from '../../domain/attempt';
 import { countQuestions } from '../../domain/question';
-import type { Mode } from '../../domain/quizRequest';
 import type { HomeSummary } from '../../hooks/queries/home';
 import { useResumeQuiz } from '../../hooks/quiz/useResumeQuiz';
 import { useStartQuiz } from '../../hooks/quiz/useStartQuiz';
-import { useBank, useRuntime } from '../../hooks/runtime';
+import { useBank } from '../../hooks/runtime';
 import { useTexts } from '../../i18n/texts';
 import { useStack } from '../../navigation/routes';
-import { attemptInProgress } from '../../store/quiz';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Text } from '../Text';
@@ -36,14 +33,7 @@ function Step({ title, children, action, onPress, testID = 'take-step' }: StepPr
   );
 }
 
-/** By itself, so that an answer in the quiz above redraws no more of Home than this line. */
-function AnsweredSoFar(): string {
-  const { t } = useTexts();
-  const attempt = useStore(useRuntime().quiz, attemptInProgress);
-  return attempt ? t('quiz.answered', { part: attempt.answers.size, whole: attempt.total }) : '';
-}
-
-function ResumeStep({ mode, categoryId }: { mode: Mode; categoryId: string }): ReactElement {
+function ResumeStep({ mode, categoryId, answers, total }: Attempt): ReactElement {
   const { t } = useTexts();
   const category = useBank().categories.find(({ id }) => id === categoryId);
   return (
@@ -54,7 +44,7 @@ function ResumeStep({ mode, categoryId }: { mode: Mode; categoryId: string }): R
       onPress={useResumeQuiz()}
     >
       {`${t(`modes.${mode}`)} · ${category?.title}\n`}
-      <AnsweredSoFar />
+      {t('quiz.answered', { part: answers.size, whole: total })}
     </Step>
   );
 }
@@ -99,15 +89,8 @@ function LearningStep({ stages }: HomeSummary): ReactElement {
 
 /** Offers one thing: Resume, else the user's mistakes, else Training, else an exam. */
 export function NextStep({ summary }: { summary: HomeSummary }): ReactElement {
-  const paused = useStore(
-    useRuntime().quiz,
-    useShallow(state => {
-      const attempt = attemptInProgress(state);
-      return attempt && { mode: attempt.mode, categoryId: attempt.categoryId };
-    }),
-  );
-  if (paused) {
-    return <ResumeStep {...paused} />;
+  if (summary.paused) {
+    return <ResumeStep {...summary.paused} />;
   }
   return summary.mistakes > 0 ? <MistakesStep {...summary} /> : <LearningStep {...summary} />;
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { isWebLink, siteName } from '../../domain/link';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** Every link out of the app. It opens in the system's browser. */
-export function LawLink({ url, isOfficial = false }: Props): ReactElement {
+export function LawLink({ url, isOfficial = false }: Props): ReactNode {
   const { t } = useTexts();
   const { services, connection } = useRuntime();
   const isOnline = useStore(connection, state => state.isOnline);
@@ -34,13 +34,16 @@ export function LawLink({ url, isOfficial = false }: Props): ReactElement {
   }
 
   if (!isOnline) {
+    // The official link stands beside the main one, which says this for both.
     return (
-      <View testID={testID} style={[layout.tightRow, styles.offline]}>
-        <Icon name="offline" color="muted" />
-        <Text variant="caption" color="muted" style={layout.fill}>
-          {t('law.offline')}
-        </Text>
-      </View>
+      !isOfficial && (
+        <View testID={testID} style={[layout.tightRow, styles.offline]}>
+          <Icon name="offline" color="muted" />
+          <Text variant="caption" color="muted" style={layout.fill}>
+            {t('law.offline')}
+          </Text>
+        </View>
+      )
     );
   }
   return (

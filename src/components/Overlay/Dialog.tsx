@@ -20,7 +20,7 @@ export function Dialog({ icon, title, onDismiss, children }: Props): ReactElemen
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Scrim align="center" onDismiss={onDismiss}>
+    <Scrim holds="dialog" onDismiss={onDismiss}>
       <ScrollView
         testID="dialog"
         alwaysBounceVertical={false}

@@ -15,12 +15,13 @@ import { space } from '../../theme/tokens';
 export const DismissStack = createContext<(() => void)[]>([]);
 
 interface Props {
-  align: 'center' | 'flex-end';
+  /** A sheet stands at the bottom, and a tap outside closes it. A dialog waits for its answer. */
+  holds: 'sheet' | 'dialog';
   onDismiss(): void;
   children: ReactNode;
 }
 
-export function Scrim({ align, onDismiss, children }: Props): ReactElement {
+export function Scrim({ holds, onDismiss, children }: Props): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const dismissals = useContext(DismissStack);
@@ -37,15 +38,17 @@ export function Scrim({ align, onDismiss, children }: Props): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.scrim]}>
       <View
         onAccessibilityEscape={onDismiss}
-        style={[styles.stage, { justifyContent: align, paddingTop: top + space.md }]}
+        style={[styles.stage, styles[holds], { paddingTop: top + space.md }]}
       >
-        <Pressable
-          testID="scrim"
-          aria-hidden
-          tabIndex={-1}
-          onPress={onDismiss}
-          style={StyleSheet.absoluteFill}
-        />
+        {holds === 'sheet' && (
+          <Pressable
+            testID="scrim"
+            aria-hidden
+            tabIndex={-1}
+            onPress={onDismiss}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         {children}
       </View>
     </KeyboardAvoidingView>
@@ -55,4 +58,6 @@ export function Scrim({ align, onDismiss, children }: Props): ReactElement {
 const useStyles = themedStyles(({ colors }) => ({
   scrim: { backgroundColor: colors.scrim },
   stage: { flex: 1, alignItems: 'center' },
+  sheet: { justifyContent: 'flex-end' },
+  dialog: { justifyContent: 'center' },
 }));

@@ -29,7 +29,7 @@ export function Sheet({ title, onDismiss, children }: Props): ReactElement {
   });
   const dismiss = onDismiss ?? overlay.close;
   return (
-    <Scrim align="flex-end" onDismiss={dismiss}>
+    <Scrim holds="sheet" onDismiss={dismiss}>
       <Animated.View
         testID="sheet"
         style={[

@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { optionsInAttempt } from '../../domain/options';
 import { STREAK_AFTER } from '../../domain/progress';
-import { rightTextOf, type FullQuestion } from '../../domain/question';
+import { rightTextOf } from '../../domain/question';
 import { isStudyMode } from '../../domain/quizRequest';
 import type { QuizControls } from '../../hooks/quiz/useQuizControls';
 import { useSitting } from '../../hooks/quiz/useSitting';
@@ -36,14 +36,16 @@ export function QuizQuestion({ onPick }: { onPick: QuizControls['pick'] }): Reac
   const streakBefore = isStudy && isInMistakes ? correctStreak : null;
 
   // A press belongs to the question that was on screen when the finger came down.
-  const touched = useRef<FullQuestion>(null);
+  const touchedId = useRef<string>(null);
   function noteTouch(): boolean {
-    touched.current = question;
+    touchedId.current = question.id;
     return false;
   }
   function pick(optionIndex: number): void {
-    onPick(touched.current ?? question, optionIndex);
-    touched.current = null;
+    if ((touchedId.current ?? question.id) === question.id) {
+      onPick(question, optionIndex);
+    }
+    touchedId.current = null;
   }
 
   async function showExplanation({ nativeEvent }: LayoutChangeEvent): Promise<void> {

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
-import { percent, type ExamScore } from '../../domain/statistics';
+import { movingAverage, percent, TREND_SPAN, type ExamScore } from '../../domain/statistics';
 import { formatDate } from '../../i18n/dates';
 import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
@@ -11,29 +11,25 @@ import { Text } from '../Text';
 import { ChartFrame } from './ChartFrame';
 import { usePercentAxis } from './usePercentAxis';
 
-/** Closer than this, dots would run together and hide the line. */
+/** Any closer, dots run together and the line is mere noise, so a trend is drawn over it. */
 const MIN_DOT_SPACING = 8;
 
-export function ExamChart({ exams }: { exams: ExamScore[] }): ReactElement {
+export const ExamChart = memo(({ exams }: { exams: ExamScore[] }): ReactElement => {
   const { t, language } = useTexts();
   const { colors } = useTheme();
   const axis = usePercentAxis();
   const scores = exams.map(percent);
   const margin = exams.length === 1 ? axis.width / 2 : space.gap;
   const spacing = (axis.width - 2 * margin) / Math.max(1, exams.length - 1);
-  const hasDots = exams.length === 1 || spacing >= MIN_DOT_SPACING;
+  const isDense = exams.length > 1 && spacing < MIN_DOT_SPACING;
   const ends = [...exams.slice(0, 1), ...exams.slice(-1)];
   const dates = new Set(ends.map(({ finishedAt }) => formatDate(finishedAt, language)));
 
   return (
     <>
       <Text variant="caption" color="muted">
-        {t('statistics.examSummary', {
-          latest: scores.at(-1) ?? 0,
-          best: Math.max(...scores),
-          passed: exams.filter(exam => exam.passed).length,
-          total: exams.length,
-        })}
+        {t('statistics.examSummary', { latest: scores.at(-1) ?? 0, best: Math.max(...scores) })}
+        {isDense && `\n${t('statistics.trend', { span: TREND_SPAN })}`}
       </Text>
       <ChartFrame
         testID="exam-chart"
@@ -41,18 +37,23 @@ export function ExamChart({ exams }: { exams: ExamScore[] }): ReactElement {
       >
         <LineChart
           {...axis}
-          // The library mounts a label for each point of its first series, and none for the second.
-          data={[{ value: scores[0], hideDataPoint: true }]}
+          // The library mounts a label for each point of its first series, and none for the others.
+          data={[{ value: axis.maxValue, hideDataPoint: true }]}
           data2={exams.map(exam => ({
             value: percent(exam),
             dataPointColor: exam.passed ? colors.success : colors.danger,
           }))}
-          color={colors.text}
-          thickness={hasDots ? 2 : 1}
-          hideDataPoints={!hasDots}
+          color2={isDense ? colors.faint : colors.text}
+          thickness2={isDense ? 1 : 2}
+          data3={isDense ? movingAverage(scores).map(value => ({ value })) : undefined}
+          color3={colors.text}
+          zIndex3={1}
+          hideDataPoints={isDense}
           dataPointsRadius={4}
           initialSpacing={margin}
           spacing={spacing}
+          width={axis.width - margin}
+          endSpacing={margin}
           xAxisLabelsHeight={0}
           disableScroll
         />
@@ -66,4 +67,4 @@ export function ExamChart({ exams }: { exams: ExamScore[] }): ReactElement {
       </View>
     </>
   );
-}
+});

@@ -5,8 +5,8 @@ import { themedStyles } from '../../theme/theme';
 import { typeScale, type TextVariant } from '../../theme/tokens';
 import { mapValues } from '../../utils/mapValues';
 
-/** On a cramped screen no text outgrows this size, at which long Russian words still fit a line. */
-const CRAMPED_TEXT_SIZE = 26;
+/** A line stays at least this many times as wide as its text is tall, for long Russian words. */
+const MIN_LINE_EMS = 12.5;
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -19,9 +19,9 @@ export function Text({ variant = 'reading', color = 'text', style, ...rest }: Pr
 
 const useInks = themedStyles(({ colors }) => mapValues(colors, color => ({ color })));
 
-const useVariants = themedStyles(({ isCramped, fontScale }) =>
+const useVariants = themedStyles(({ isCramped, fontScale, columnWidth }) =>
   mapValues(typeScale, ({ fontFamily, fontSize, lineHeight }): TextStyle => {
-    const ceiling = Math.max(CRAMPED_TEXT_SIZE / fontScale, typeScale.caption.fontSize);
+    const ceiling = Math.max(columnWidth / MIN_LINE_EMS / fontScale, typeScale.caption.fontSize);
     const ratio = isCramped ? Math.min(1, ceiling / fontSize) : 1;
     return { fontFamily, fontSize: fontSize * ratio, lineHeight: lineHeight * ratio };
   }),

@@ -1,15 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { readAttemptInProgress } from '../../db/attempts';
 import { countFavourites } from '../../db/favourites';
 import { countMistakes, readDueRechecks, type MistakeCounts } from '../../db/mistakes';
 import { readStages } from '../../db/progress';
+import type { Attempt } from '../../domain/attempt';
 import type { Stage } from '../../domain/question';
 import { useRead } from './cache';
 
 const RECHECK_POLL_MS = 60_000;
 
 export interface HomeSummary extends MistakeCounts {
+  paused: Attempt | null;
   favourites: number;
   rechecks: number;
   /** Read only when there are no mistakes, since the banner offers those first. */
@@ -18,13 +21,14 @@ export interface HomeSummary extends MistakeCounts {
 
 export function useHomeSummary(): UseQueryResult<HomeSummary> {
   const query = useRead(['progress', 'home'], async ({ db, categoryId, now }) => {
-    const [counts, favourites, due] = await Promise.all([
+    const [paused, counts, favourites, due] = await Promise.all([
+      readAttemptInProgress(db),
       countMistakes(db, categoryId),
       countFavourites(db, categoryId),
       readDueRechecks(db, categoryId, now),
     ]);
     const stages = counts.mistakes === 0 ? await readStages(db, categoryId) : [];
-    return { ...counts, favourites, rechecks: due.length, stages };
+    return { ...counts, paused, favourites, rechecks: due.length, stages };
   });
 
   // A re-check falls due with no write to announce it.

@@ -1,8 +1,11 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffectEvent, useLayoutEffect } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { isUnderWay } from '../../domain/attempt';
 import { useTexts } from '../../i18n/texts';
 import { useStack } from '../../navigation/routes';
+import { attemptInProgress } from '../../store/quiz';
+import { refresh } from '../queries/cache';
 import { useRuntime } from '../runtime';
 import { useSafely } from '../useSafely';
 import { describeBlanks } from './describeBlanks';
@@ -11,6 +14,7 @@ import { useSitting } from './useSitting';
 /** The ways out of a quiz: Back, which asks first, and the end of the attempt. */
 export function useQuizExit(): void {
   const { quiz, overlay } = useRuntime();
+  const client = useQueryClient();
   const stack = useStack();
   const safely = useSafely();
   const { t } = useTexts();
@@ -38,6 +42,16 @@ export function useQuizExit(): void {
       await safely(quiz.finish);
     }
   });
+
+  // Other screens catch up once, when the user pauses, and not on every answer.
+  useEffect(
+    () => () => {
+      if (attemptInProgress(quiz.getState())) {
+        void refresh(client, 'progress');
+      }
+    },
+    [quiz, client],
+  );
 
   const leave = useEffectEvent(() => {
     // Time can end an attempt under a question about it, which then has no meaning.
