@@ -54,9 +54,17 @@
           width: 390px;
           height: min(844px, 100% - 32px);
           border-radius: 28px;
-          box-shadow: 0 0 0 10px #000;
           /* Keeps dialogs, which are fixed to the window, inside the phone. */
           transform: translateZ(0);
+        }
+        body::after {
+          content: '';
+          position: absolute;
+          inset: 0;
+          z-index: 10000;
+          border-radius: inherit;
+          box-shadow: 0 0 0 12px #000;
+          pointer-events: none;
         }
         aside {
           display: block;
