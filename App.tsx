@@ -16,7 +16,7 @@ import { SystemTheme } from './src/theme/theme';
 export function App({ services }: { services: Services }): ReactElement {
   const [settings] = useState(() => createSettingsStore(services.keyValues));
   const [queryClient] = useState(createQueryClient);
-  const i18n = useI18n(settings, services.deviceLanguage);
+  const i18n = useI18n(settings, services.deviceLanguage());
   const [launch, retry] = useLaunch(services, settings);
   return (
     <TextsProvider i18n={i18n}>

@@ -12,6 +12,4 @@ module.exports = api => ({
       },
     ],
   ],
-  // zod re-exports whole namespaces, which the preset does not transform.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
 });

@@ -42,7 +42,7 @@ export async function createPreviewServices(address: URLSearchParams): Promise<S
       return () => watch.abort();
     },
     openLink: url => Linking.openURL(url),
-    deviceLanguage: address.get('lang') ?? navigator.language.slice(0, 2),
+    deviceLanguage: () => address.get('lang') ?? navigator.language.slice(0, 2),
     fontScale: () => Number(address.get('font') ?? 1),
     appVersion,
     clock: { now: () => Date.now(), uptime: () => performance.now() },

@@ -1,5 +1,5 @@
 import type { Question } from '../domain/bank/schema';
-import type { ListedQuestion } from '../domain/question';
+import type { SearchableQuestion } from '../domain/question';
 import type { Database } from './database';
 import { queryIds, type Row } from './sql';
 
@@ -7,10 +7,6 @@ import { queryIds, type Row } from './sql';
 export const IS_OFFERED = 'q.retired = 0 AND (q.categoryId IS NULL OR q.categoryId = ?)';
 
 export const LISTED_COLUMNS = 'q.id, q.topicId, q.number, q.label, q.text';
-
-export interface SearchableQuestion extends ListedQuestion {
-  searchText: string;
-}
 
 export function toQuestion(row: Row<Question>): Question {
   return { ...row, options: JSON.parse(row.options) as string[], fixedOrder: row.fixedOrder === 1 };

@@ -5,7 +5,7 @@ import { hoursBefore, type Instant } from './time';
 
 const RESUME_WITHIN_HOURS = 24;
 
-export type Ending = 'finished' | 'timedOut' | 'abandoned';
+type Ending = 'finished' | 'timedOut' | 'abandoned';
 
 export interface Answer extends GradedAnswer {
   questionId: string;
@@ -78,6 +78,11 @@ export function blankCount(attempt: Attempt): number {
 /** Whether there are answers that the user would not want to walk away from unasked. */
 export function isUnderWay(attempt: Attempt): boolean {
   return attempt.state === 'inProgress' && attempt.answers.size > 0;
+}
+
+/** A test has its draw and its clock. A study set that was only looked at has nothing to keep. */
+export function isWorthResuming(attempt: Attempt): boolean {
+  return isUnderWay(attempt) || !isStudyMode(attempt.mode);
 }
 
 /** Goes round the end if need be, and stays put when every question has an answer. */

@@ -16,7 +16,7 @@ export interface LawLibrary {
   provisions: ProvisionInDoc[];
 }
 
-export type ChangedProvision = ProvisionInDoc & { change: LawChange };
+type ChangedProvision = ProvisionInDoc & { change: LawChange };
 
 export function shortTitleOf(doc: Pick<LawDoc, 'title' | 'shortTitle'>): string {
   return doc.shortTitle ?? doc.title;

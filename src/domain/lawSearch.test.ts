@@ -16,7 +16,7 @@ const articlesFor = query => [
   ),
 ];
 
-test.each(['ст 24', 'ст.24', 'ст24', 'статья 24', ' СТАТЬИ\u00a024. '])(
+test.each(['ст 24', 'ст.24', 'ст24', 'статья 24', 'ст.24 закона об оружии', ' СТАТЬИ\u00a024. '])(
   '%j finds that article',
   query => {
     expect(articlesFor(query)).toEqual(['fz-150 Статья 24', 'fz-150 Статья 24.1']);
@@ -36,6 +36,7 @@ test.each([
 
 test('a bare number puts its article first', () => {
   expect(articlesFor('20.8')[0]).toBe('koap Статья 20.8');
+  expect(articlesFor('20,8')[0]).toBe('koap Статья 20.8');
   expect(articlesFor('24')[0]).toBe('fz-150 Статья 24');
 });
 
@@ -57,6 +58,7 @@ test.each([
 
 test('words find summaries, and a document that has none', () => {
   expect(articlesFor('СЕЙФ')).toContain('pp-814 Пункт 59');
+  expect(articlesFor('самооборона')).toContain('fz-150 Статья 3');
   expect(search('первой помощи').docs.map(({ id }) => id)).toEqual(['mz-220n']);
 });
 

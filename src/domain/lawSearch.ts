@@ -1,84 +1,59 @@
-import type { LawLibrary, ProvisionInDoc } from './law';
+import type { LawDoc } from './bank/schema';
+import { citedSteps, parseQuery, type Step } from './citation';
+import { shortTitleOf, type LawLibrary, type ProvisionInDoc } from './law';
 import { fold, wordMatcher } from './search';
 
-/** One step of a citation: an article («с»), a point («п») or a part («ч»), and its number. */
-interface Step {
-  unit: string;
-  number: string;
+interface Entry {
+  provision: ProvisionInDoc;
+  text: string;
+  steps: Step[];
 }
 
-const TYPED_STEP =
-  /(?:^|[^а-я])(ст|стать[а-я]{0,2}|пп?|пункт[а-я]{0,2}|ч|част[а-я]{1,2})[. ]*(\d+(?:\.\d+)*)/g;
-const CITED_UNIT = /(ст|п|ч)\.([^а-я]*(?:и [^а-я]*)?)/g;
-const CITED_NUMBERS = /(\d+(?:\.\d+)*)(?:[–-](\d+(?:\.\d+)*))?/g;
-
-/** "1, 5–7" gives 1, 5, 6 and 7. */
-function numbersIn(list: string): string[] {
-  return [...list.matchAll(CITED_NUMBERS)].flatMap(([, first = '', last = first]) => {
-    const from = parseInt(first, 10);
-    const length = Math.min(parseInt(last, 10) - from, 100);
-    return [first, ...Array.from({ length }, (_, index) => String(from + index + 1)), last];
-  });
-}
-
-function stepsOf(citation: string): Step[] {
-  return [...fold(citation).matchAll(CITED_UNIT)].flatMap(([, unit = '', list = '']) =>
-    numbersIn(list).map(number => ({ unit: unit.charAt(0), number })),
-  );
-}
-
-function textOf({ citation, title, summary, doc }: ProvisionInDoc): string {
+function entryOf(provision: ProvisionInDoc): Entry {
+  const { citation, title, summary, doc } = provision;
   // People name a code by its initials: «УК РФ».
   const initials = doc.title.replace(/(\S)\S*\s*/g, '$1');
   const actNumber = doc.edition?.match(/№\s*\S+/)?.[0];
-  return fold(
-    [citation, title, summary, doc.shortTitle ?? doc.title, initials, actNumber].join(' '),
-  );
+  const text = fold([citation, title, summary, shortTitleOf(doc), initials, actNumber].join(' '));
+  return { provision, text, steps: citedSteps(citation) };
 }
 
-/**
- * Makes a search by words, by a citation as people type it ("ст 24", "п.77"), or by both. It
- * finds provisions, and falls back on whole documents when there are none.
- */
+function citing(entries: Entry[], { unit, number }: Step): Entry[] {
+  const startingWith = (start: string): Entry[] =>
+    entries.filter(({ steps }) =>
+      steps.some(step => step.unit === unit && `${step.number}.`.startsWith(start)),
+    );
+  const exact = startingWith(`${number}.`);
+  // With no such number, it is probably still being typed.
+  return exact.length > 0 ? exact : startingWith(number);
+}
+
+/** Lets «закона» find «закон», and «самооборона» find «самообороны». */
+function withoutEndings(words: string): string {
+  return words.replace(/([а-я]{5})[аеийоуыьюя]{1,2}(?![а-я])/g, '$1');
+}
+
+function textOf({ title, shortTitle, description, edition }: LawDoc): string {
+  return fold([title, shortTitle, description, edition].join(' '));
+}
+
+/** Makes a search that finds provisions, and falls back on whole documents when there are none. */
 export function createLawSearch({ docs, provisions }: LawLibrary): (query: string) => LawLibrary {
-  const entries = provisions.map(provision => ({
-    provision,
-    text: textOf(provision),
-    steps: stepsOf(provision.citation),
-  }));
+  const entries = provisions.map(entryOf);
 
   return query => {
-    const folded = fold(query).replace(/(\d)([а-я])/g, '$1 $2');
-    const typedSteps = [...folded.matchAll(TYPED_STEP)];
-    const words = folded.replace(TYPED_STEP, ' ').replace(/[.,](?!\d)/g, ' ');
-    const hasWords = wordMatcher(words);
-    const citing = (isSame: (cited: string, typed: string) => boolean): typeof entries =>
-      entries.filter(
-        ({ text, steps }) =>
-          hasWords(text) &&
-          typedSteps.every(([, unit = '', number = '']) =>
-            steps.some(step => unit.startsWith(step.unit) && isSame(step.number, number)),
-          ),
-      );
-
-    const exact = citing((cited, typed) => `${cited}.`.startsWith(`${typed}.`));
-    // With no such number, it is probably still being typed.
-    const found = exact.length > 0 ? exact : citing((cited, typed) => cited.startsWith(typed));
-    if (found.length === 0) {
-      const matches = wordMatcher(query);
-      return {
-        provisions: [],
-        docs: docs.filter(doc =>
-          matches(fold([doc.title, doc.shortTitle, doc.description, doc.edition].join(' '))),
-        ),
-      };
-    }
+    const { steps, words } = parseQuery(query);
+    const hasWords = wordMatcher(withoutEndings(words));
+    const found = steps.reduce(
+      citing,
+      entries.filter(({ text }) => hasWords(text)),
+    );
     // A bare "24" means an article sooner than a figure in some summary.
-    const rank = ({ steps }: { steps: Step[] }): number =>
-      Number(words.split(' ').some(word => word === steps[0]?.number));
+    const rank = (entry: Entry): number =>
+      Number(words.split(' ').some(word => word === entry.steps[0]?.number));
     return {
-      docs: [],
       provisions: found.sort((a, b) => rank(b) - rank(a)).map(entry => entry.provision),
+      docs: found.length + steps.length === 0 ? docs.filter(doc => hasWords(textOf(doc))) : [],
     };
   };
 }

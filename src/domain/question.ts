@@ -15,6 +15,10 @@ export interface FullQuestion extends Question {
 /** A question as a row of a list. */
 export type ListedQuestion = Pick<Question, 'id' | 'topicId' | 'number' | 'label' | 'text'>;
 
+export interface SearchableQuestion extends ListedQuestion {
+  searchText: string;
+}
+
 export interface TopicSummary extends Pick<Topic, 'id' | 'title' | 'extra'> {
   questionCount: number;
 }

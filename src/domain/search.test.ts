@@ -1,5 +1,5 @@
 import { question } from '../../test/support/banks';
-import { fold, searchTextOf, wordMatcher } from './search';
+import { findQuestions, fold, searchTextOf, wordMatcher } from './search';
 
 const finds = (query, text) => wordMatcher(query)(fold(text));
 
@@ -35,4 +35,12 @@ test('a question is found by its label and options, not by its explanation', () 
     true,
     false,
   ]);
+});
+
+test.each(['1.4', '№ 1.4', '№1,4'])('%j puts the question with that label first', query => {
+  const listed = ['1.40', '2.1', '1.4'].map(label => ({
+    label,
+    searchText: searchTextOf(question('a1', 'law', { label })),
+  }));
+  expect(findQuestions(listed, query).map(({ label }) => label)).toEqual(['1.4', '1.40']);
 });

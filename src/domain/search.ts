@@ -1,9 +1,18 @@
 import type { Question } from './bank/schema';
-import { labelOf } from './question';
+import { labelOf, type SearchableQuestion } from './question';
 
-/** Composes first, so that «й» stays one letter and a decomposed «ё» is caught. */
+/**
+ * Composes first, so that «й» stays one letter and a decomposed «ё» is caught. The database keeps
+ * each question folded, so a change here needs a migration.
+ */
 export function fold(text: string): string {
-  return text.normalize('NFC').toLowerCase().replace(/ё/g, 'е').replace(/\s+/g, ' ').trim();
+  return text
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/ё/g, 'е')
+    .replace(/(\d),(?=\d)/g, '$1.')
+    .replace(/[\s№]+/g, ' ')
+    .trim();
 }
 
 /** Makes a test of whether a folded text holds every word of the query. */
@@ -14,4 +23,16 @@ export function wordMatcher(query: string): (foldedText: string) => boolean {
 
 export function searchTextOf(question: Question): string {
   return fold([labelOf(question), question.text, ...question.options].join(' '));
+}
+
+/** Keeps the list's order, except that the question with exactly the typed label comes first. */
+export function findQuestions(
+  questions: SearchableQuestion[],
+  query: string,
+): SearchableQuestion[] {
+  const matches = wordMatcher(query);
+  const typed = fold(query);
+  return questions
+    .filter(({ searchText }) => matches(searchText))
+    .sort((a, b) => Number(b.label === typed) - Number(a.label === typed));
 }

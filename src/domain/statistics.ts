@@ -3,7 +3,7 @@ import { startOfLastDays, type Instant } from './time';
 export const RANGES = ['week', 'month', 'all'] as const;
 export type Range = (typeof RANGES)[number];
 
-export interface Tally {
+interface Tally {
   correct: number;
   total: number;
 }

@@ -45,6 +45,7 @@ export const en = {
   category: {
     title: 'Choose a category',
     hint: 'The exam list is the same for all. A category adds a topic about your kind of weapon, and you can change it at any time.',
+    gone: 'Your category is no longer in the question bank. Your progress is safe.',
     change: 'Changes the category',
   },
   modes: {
@@ -116,6 +117,7 @@ export const en = {
       right: 'Question {{number}}, right',
       wrong: 'Question {{number}}, wrong',
     },
+    currentCell: 'On screen now',
     timeLeft: 'Time left: {{time}}',
     next: 'Next',
     finish: 'Finish',
@@ -156,7 +158,7 @@ export const en = {
     formerAnswer: 'An old ticket may still expect: {{text}}',
   },
   streak: {
-    entered: 'Added to My Mistakes: 0 of 2',
+    entered: 'Added to My Mistakes: 0 of 2 right answers in a row',
     reset: 'Back to 0 of 2',
     halfway: '1 of 2: one more to clear',
     cleared: 'Cleared from My Mistakes',

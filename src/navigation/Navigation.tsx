@@ -4,11 +4,13 @@ import { useMemo, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { OverlayHost } from '../components/Overlay/OverlayHost';
 import { catchUp } from '../hooks/queries/cache';
+import { useRuntime } from '../hooks/runtime';
 import { useAppEvents } from '../hooks/useAppEvents';
 import { useTheme } from '../theme/theme';
 import { RootStack } from './RootStack';
 
 export function Navigation(): ReactElement {
+  const { overlay } = useRuntime();
   const client = useQueryClient();
   const { colors, isDark } = useTheme();
   const theme = useMemo(
@@ -20,14 +22,18 @@ export function Navigation(): ReactElement {
     [colors, isDark],
   );
   useAppEvents();
+
+  function onScreenChange(): void {
+    overlay.shield();
+    Keyboard.dismiss();
+    catchUp(client);
+  }
+
   return (
     <NavigationContainer
       theme={theme}
       documentTitle={{ enabled: false }}
-      onStateChange={() => {
-        Keyboard.dismiss();
-        catchUp(client);
-      }}
+      onStateChange={onScreenChange}
     >
       <RootStack />
       <OverlayHost />

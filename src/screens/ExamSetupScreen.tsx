@@ -41,6 +41,7 @@ export function ExamSetupScreen(): ReactElement {
   const { t } = useTexts();
   const { examQuestionCount, examMaxErrors, examTimeLimitSec } = useBank();
   const startQuiz = useStartQuiz('replace');
+  const timeLimit = useDuration(examTimeLimitSec);
   const errors =
     examMaxErrors > 0
       ? t('exam.errorsAllowed', { count: examMaxErrors })
@@ -54,7 +55,7 @@ export function ExamSetupScreen(): ReactElement {
           detail={t('exam.drawn')}
         />
         <Rule icon="target" rule={errors} detail={t('exam.blanksAreWrong')} />
-        <Rule icon="exam" rule={useDuration(examTimeLimitSec)} detail={t('exam.timerIsPractice')} />
+        <Rule icon="exam" rule={timeLimit} detail={t('exam.timerIsPractice')} />
         <Notice icon="info">{`${t('exam.wording')}\n\n${t('exam.scope')}`}</Notice>
       </Scroll>
       <Footer>

@@ -30,10 +30,7 @@ export function MarathonScreen(): ReactElement {
           <>
             <Scroll>
               <Card>
-                <CountStepper
-                  count={count}
-                  onChange={target => setWanted(clampMarathonCount(target, pool))}
-                />
+                <CountStepper count={count} onChange={setWanted} />
                 <Toggle label={t('marathon.shuffle')} isOn={shuffle} onChange={setShuffle} />
               </Card>
               <TopicPicker topics={topics} chosen={chosen} onChange={setChosen} />

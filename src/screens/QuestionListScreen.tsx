@@ -7,7 +7,7 @@ import { Screen } from '../components/Screen';
 import { Toolbar } from '../components/Screen/Bar';
 import { SearchBox } from '../components/SearchBox';
 import { Text } from '../components/Text';
-import { wordMatcher } from '../domain/search';
+import { findQuestions } from '../domain/search';
 import { useArchive, useCatalogue, type Catalogue } from '../hooks/queries/questions';
 import { useTexts } from '../i18n/texts';
 
@@ -19,11 +19,8 @@ function Browser({ topics, questions }: Catalogue): ReactElement {
 
   const found = useMemo(() => {
     const topic = topics.find(({ id }) => filter === `topic-${id}`);
-    const matches = wordMatcher(query);
     const pool = filter === 'archived' ? (archive ?? []) : questions;
-    return pool.filter(
-      ({ topicId, searchText }) => (!topic || topicId === topic.id) && matches(searchText),
-    );
+    return findQuestions(topic ? pool.filter(({ topicId }) => topicId === topic.id) : pool, query);
   }, [topics, questions, archive, filter, query]);
 
   const hasArchive = Boolean(archive?.length);
@@ -68,7 +65,10 @@ export function QuestionListScreen(): ReactElement {
   const { t } = useTexts();
   return (
     <Screen title={t('tabs.Questions')}>
-      <Loaded query={useCatalogue()}>{catalogue => <Browser {...catalogue} />}</Loaded>
+      <Loaded query={useCatalogue()}>
+        {/* With another set of topics, the filter starts afresh. */}
+        {catalogue => <Browser key={catalogue.topics.map(({ id }) => id).join()} {...catalogue} />}
+      </Loaded>
     </Screen>
   );
 }

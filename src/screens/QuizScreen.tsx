@@ -4,13 +4,11 @@ import { QuestionMap } from '../components/Quiz/QuestionMap';
 import { QuizFooter } from '../components/Quiz/QuizFooter';
 import { QuizQuestion } from '../components/Quiz/QuizQuestion';
 import { Screen } from '../components/Screen';
-import { TapShield } from '../components/TapShield';
 import { useQuizClock } from '../hooks/quiz/useQuizClock';
 import { useQuizControls } from '../hooks/quiz/useQuizControls';
 import { useQuizExit } from '../hooks/quiz/useQuizExit';
 import { useSitting } from '../hooks/quiz/useSitting';
 import { useTexts } from '../i18n/texts';
-import { layout } from '../theme/layout';
 
 function Position(): string {
   const { t } = useTexts();
@@ -30,11 +28,9 @@ export function QuizScreen(): ReactElement {
   useQuizExit();
   return (
     <Screen title={<Position />} actions={<CurrentMarks />}>
-      <TapShield style={layout.fill}>
-        <QuestionMap />
-        <QuizQuestion onPick={controls.pick} />
-        <QuizFooter controls={controls} />
-      </TapShield>
+      <QuestionMap />
+      <QuizQuestion onPick={controls.pick} />
+      <QuizFooter controls={controls} />
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import { Loaded } from '../components/Loaded';
 import { ResultActions } from '../components/Result/ResultActions';
 import { ResultList } from '../components/Result/ResultList';
 import { Screen } from '../components/Screen';
-import { TapShield } from '../components/TapShield';
 import { useResult } from '../hooks/queries/result';
 import { useTexts } from '../i18n/texts';
 import type { ScreenProps } from '../navigation/routes';
@@ -19,9 +18,8 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
         {result => (
           <>
             <ResultList result={result} />
-            <TapShield>
-              <ResultActions result={result} />
-            </TapShield>
+
+            <ResultActions result={result} />
           </>
         )}
       </Loaded>

@@ -17,7 +17,7 @@ import { useStatistics } from '../hooks/queries/statistics';
 import { useTexts } from '../i18n/texts';
 import { useStack } from '../navigation/routes';
 
-function Report({ statistics }: { statistics: Statistics }): ReactElement {
+function Report({ statistics, range }: { statistics: Statistics; range: Range }): ReactElement {
   const { t } = useTexts();
   const stack = useStack();
   const takeExam = {
@@ -30,7 +30,7 @@ function Report({ statistics }: { statistics: Statistics }): ReactElement {
       <EmptyState
         icon="statistics"
         title={t('statistics.empty')}
-        message={t('statistics.emptyInRange')}
+        message={range === 'all' ? undefined : t('statistics.emptyInRange')}
         action={takeExam}
       />
     );
@@ -88,7 +88,7 @@ export function StatisticsScreen(): ReactElement {
       <Loaded query={useStatistics(range)}>
         {statistics => (
           <Scroll>
-            <Report statistics={statistics} />
+            <Report statistics={statistics} range={range} />
           </Scroll>
         )}
       </Loaded>

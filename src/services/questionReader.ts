@@ -3,7 +3,7 @@ import { readFullQuestion } from '../db/fullQuestion';
 import { toNextBlank, type Attempt } from '../domain/attempt';
 import type { FullQuestion } from '../domain/question';
 
-export interface QuestionReader {
+interface QuestionReader {
   /** The question at the attempt's position. */
   read(attempt: Attempt): Promise<FullQuestion>;
   /** Reads the likely next question while the user thinks, so that a tap waits only for its write. */

@@ -33,7 +33,7 @@ export interface Services {
   watchConnection(listener: (isConnected: boolean | null) => void): () => void;
   openLink(url: string): Promise<void>;
   /** A language code such as "ru". */
-  deviceLanguage: string;
+  deviceLanguage(): string;
   /** The text size chosen in the system's settings, where 1 is the default. */
   fontScale(): number;
   appVersion: string;

@@ -19,6 +19,8 @@ interface OverlayState {
   /** Shown above the panel, one at a time. */
   prompts: (Prompt & { choose(choice: Choice): void })[];
   toast: { message: string } | null;
+  /** Rises whenever something new may have come under the user's finger. */
+  scene: number;
 }
 
 export interface OverlayStore extends StoreApi<OverlayState> {
@@ -26,15 +28,28 @@ export interface OverlayStore extends StoreApi<OverlayState> {
   close(): void;
   ask(prompt: Prompt): Promise<Choice>;
   dismissPrompts(): void;
+  /** Ignores taps for a moment. Opening or closing an overlay does so by itself. */
+  shield(): void;
   toast(message: string): void;
 }
 
 export function createOverlayStore(): OverlayStore {
-  const store = createStore<OverlayState>(() => ({ panel: null, prompts: [], toast: null }));
+  const store = createStore<OverlayState>(() => ({
+    panel: null,
+    prompts: [],
+    toast: null,
+    scene: 0,
+  }));
+
+  function changeScene(change: Partial<OverlayState>): void {
+    store.setState(({ scene }) => ({ ...change, scene: scene + 1 }));
+  }
+
   return {
     ...store,
-    present: panel => store.setState({ panel }),
-    close: () => store.setState({ panel: null }),
+    present: panel => changeScene({ panel }),
+    close: () => changeScene({ panel: null }),
+    shield: () => changeScene({}),
     toast: message => store.setState({ toast: { message } }),
     dismissPrompts: () => store.getState().prompts.forEach(prompt => prompt.choose('dismiss')),
     ask: prompt =>
@@ -42,13 +57,11 @@ export function createOverlayStore(): OverlayStore {
         const entry = {
           ...prompt,
           choose(choice: Choice): void {
-            store.setState(({ prompts }) => ({
-              prompts: prompts.filter(other => other !== entry),
-            }));
+            changeScene({ prompts: store.getState().prompts.filter(other => other !== entry) });
             resolve(choice);
           },
         };
-        store.setState(({ prompts }) => ({ prompts: [...prompts, entry] }));
+        changeScene({ prompts: [...store.getState().prompts, entry] });
       }),
   };
 }

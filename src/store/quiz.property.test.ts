@@ -97,6 +97,9 @@ const STEPS = {
   },
   async leave(phone, model) {
     Object.assign(model.live ?? {}, { isOpen: false });
+    if (model.live?.isStudy && Object.keys(model.live.picks).length === 0) {
+      model.end('abandoned');
+    }
     await phone.quiz.setPresence('closed');
   },
   async kill(phone, model) {

@@ -92,6 +92,7 @@ describe.each(ENGINES)('on %s', (_, open) => {
     [STAGE, 3 * MINUTE],
   ])('the clock of %j sums forward steps while it should run', async (request, elapsedMs) => {
     await phone.begin(request);
+    await phone.play('+');
     const spells = [
       ['onScreen', MINUTE],
       ['inBackground', 2 * MINUTE],
@@ -148,6 +149,18 @@ describe.each(ENGINES)('on %s', (_, open) => {
     expect(phone.attempt).toEqual(attempt);
     await phone.quiz.finish();
     expect(phone.stored.has('resumeAttemptId')).toBe(false);
+  });
+
+  test('a paused attempt that launch could not read is still found by the next quiz', async () => {
+    await phone.begin(EXAM);
+    phone.stored.clear();
+    await phone.db.batch([{ sql: 'ALTER TABLE attemptPlans RENAME TO away' }]);
+    await phone.relaunch();
+    await phone.db.batch([{ sql: 'ALTER TABLE away RENAME TO attemptPlans' }]);
+    await phone.begin(STAGE);
+    expect(await phone.db.query("SELECT mode FROM attempts WHERE state = 'inProgress'")).toEqual([
+      { mode: 'training' },
+    ]);
   });
 
   test('a new quiz abandons the paused one before it draws', async () => {

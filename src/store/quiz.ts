@@ -3,6 +3,7 @@ import { putAttempt, putPlan, readAttemptInProgress } from '../db/attempts';
 import type { Database } from '../db/database';
 import {
   endAttempt,
+  isWorthResuming,
   openAttempt,
   overdueEnding,
   toNextBlank,
@@ -23,7 +24,7 @@ import type { Services } from '../services/services';
 /** Leaves room for a late tick, so that a kill costs the clock no more than five seconds. */
 const SAVE_CLOCK_AFTER_MS = 3_500;
 
-export type Presence = 'onScreen' | 'inBackground' | 'closed';
+type Presence = 'onScreen' | 'inBackground' | 'closed';
 
 /** The attempt in progress, or the one that has just ended, exactly as it is stored. */
 export interface Sitting {
@@ -37,8 +38,6 @@ interface QuizState {
 }
 
 export interface QuizStore extends StoreApi<QuizState> {
-  /** Takes up the attempt that the database has in progress, if any. */
-  load(): Promise<void>;
   /** Abandons any attempt in progress, then draws. It gives false when there is nothing to ask. */
   start(request: QuizRequest, categoryId: string, bank: BankHeader): Promise<boolean>;
   readAhead(): void;
@@ -58,6 +57,7 @@ export function createQuizStore(
   db: Database,
   { clock, random, newId }: Pick<Services, 'clock' | 'random' | 'newId'>,
 ): QuizStore {
+  let isLoaded = false;
   const reader = createQuestionReader(db);
   const store = createStore<QuizState>(() => ({
     sitting: null,
@@ -68,6 +68,18 @@ export function createQuizStore(
     store.setState({
       sitting,
       stopwatch: { elapsedMs: sitting?.attempt.elapsedMs ?? 0, readAt: null },
+    });
+  }
+
+  /** Runs jobs one at a time. The first takes up the attempt that the database has in progress. */
+  function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
+    return db.exclusively(async () => {
+      if (!isLoaded) {
+        const attempt = await readAttemptInProgress(db);
+        seat(attempt && { attempt, question: await reader.read(attempt) });
+        isLoaded = true;
+      }
+      return job();
     });
   }
 
@@ -95,30 +107,29 @@ export function createQuizStore(
   }
 
   function act(change: Change): Promise<void> {
-    return db.exclusively(() =>
-      apply((attempt, now) => ({ ...change(attempt, now), lastActionAt: now })),
-    );
+    return inTurn(() => apply((attempt, now) => ({ ...change(attempt, now), lastActionAt: now })));
   }
 
   function saveClockIfAhead(byMs: number): Promise<void> {
-    return db.exclusively(() => {
+    return inTurn(() => {
       const savedMs = store.getState().sitting?.attempt.elapsedMs ?? 0;
       return apply(attempt => (attempt.elapsedMs - savedMs > byMs ? attempt : null));
     });
   }
 
+  function leave(): Promise<void> {
+    return inTurn(() =>
+      apply((attempt, now) =>
+        isWorthResuming(attempt) ? attempt : endAttempt(attempt, 'abandoned', now),
+      ),
+    );
+  }
+
   return {
     ...store,
 
-    load: () =>
-      db.exclusively(async () => {
-        const attempt = await readAttemptInProgress(db);
-        seat(attempt && { attempt, question: await reader.read(attempt) });
-        await apply(() => null);
-      }),
-
     start: (request, categoryId, bank) =>
-      db.exclusively(async () => {
+      inTurn(async () => {
         const now = toInstant(clock.now());
         await apply(attempt => endAttempt(attempt, 'abandoned', now));
         const questionIds = await drawQuestions(request, { db, bank, categoryId, random, now });
@@ -157,7 +168,7 @@ export function createQuizStore(
       const isRunning = presence === 'onScreen' || (presence === 'inBackground' && isExam);
       const now = clock.now();
       store.setState({ stopwatch: { ...advance(stopwatch, now), readAt: isRunning ? now : null } });
-      return saveClockIfAhead(0);
+      return presence === 'closed' ? leave() : saveClockIfAhead(0);
     },
   };
 }

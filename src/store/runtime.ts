@@ -32,9 +32,10 @@ async function restoreQuiz(db: Database, services: Services): Promise<QuizStore>
       setResumeMarker(services.keyValues, attemptId ?? null);
     }
   });
-  const loading = quiz.load().catch(error => services.crashReporter.report(error, 'storage'));
+  // The first tick ends an overdue attempt. The marker says whether Home should wait for that.
+  const checking = quiz.tick().catch(error => services.crashReporter.report(error, 'storage'));
   if (await hasResumeMarker(services.keyValues)) {
-    await loading;
+    await checking;
   }
   return quiz;
 }

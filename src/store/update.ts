@@ -8,7 +8,7 @@ import type { Services } from '../services/services';
 import type { QuizStore } from './quiz';
 import type { SettingsStore } from './settings';
 
-export interface UpdateStep {
+interface UpdateStep {
   kind: 'checking' | 'downloading' | 'installing';
   /** From 0 to 1, or null when it cannot be known. */
   share: number | null;

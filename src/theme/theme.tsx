@@ -7,7 +7,7 @@ import { size } from './tokens';
 /** The width, in points of unscaled text, below which rows of words stop fitting. */
 const CRAMPED_WIDTH = 290;
 
-export interface Theme {
+interface Theme {
   colors: Colors;
   isDark: boolean;
   /** Large text on a narrow screen: rows become columns and headings stop growing. */

@@ -111,6 +111,20 @@ test("a Result offers exactly its own mistakes, and a round's names the law to r
   await app.expectRows('mistake', ['b1', 'b2']);
 });
 
+test('a Result no longer offers a mistake that was cleared from its review', async ({ app }) => {
+  await app.tap('tile-training', 'stage-law');
+  await app.play('-');
+  await app.tap('finish', 'review-a1', 'law-reference', 'start');
+  await app.play('+');
+  await app.tap('finish', 'retry');
+  await app.play('+');
+  await app.tap('finish');
+  await expect(app.id('result-headline')).toHaveText('50%');
+  await app.tap('back', 'back', 'back');
+  await expect(app.id('review-a1')).toBeVisible();
+  await expect(app.id('work-on-mistakes')).toBeHidden();
+});
+
 test('the three views order and group the list, and each group starts its own round', async ({
   app,
 }) => {

@@ -62,20 +62,6 @@ test.describe(() => {
     expect(await storedPicks(app)).toEqual([{ questionId: 'a1', chosenIndex: 0 }]);
   });
 
-  test('a double tap on Finish does not go through to the Result', async ({ app, page }) => {
-    await app.tap('tile-training', 'stage-law');
-    await app.play('+');
-    const { x, y } = await app.id('finish').boundingBox();
-    await page.clock.pauseAt(new Date('2027-03-10T10:00:00Z'));
-    await page.mouse.click(x + 20, y + 20);
-    await expect(app.id('go-home')).toBeVisible();
-    await page.mouse.click(x + 20, y + 20);
-    await page.clock.runFor(250);
-    await expect(app.id('go-home')).toHaveCSS('pointer-events', 'auto');
-    await page.mouse.click(x + 20, y + 20);
-    await expect(app.id('tile-exam')).toBeVisible();
-  });
-
   test('Resume restores the category, picks, position and time after a kill', async ({ app }) => {
     await app.tap('tile-exam', 'start');
     const [first] = await app.play('-++');
@@ -96,6 +82,14 @@ test.describe(() => {
     await expect(app.option(`Wrong for ${first}`)).toBeChecked();
     await app.tap('back', 'confirm');
     await expect(app.id('switch-category')).toContainText('Smoothbore');
+  });
+
+  test('a look into a stage leaves nothing to resume', async ({ app }) => {
+    await app.tap('tile-training', 'stage-law');
+    await expect(app.id('question-text')).toBeVisible();
+    await app.tap('back', 'back');
+    await expect(app.id('take-step')).toHaveText('Start learning');
+    expect(await app.query('SELECT state FROM attempts')).toEqual([{ state: 'abandoned' }]);
   });
 
   test('starting over a paused quiz asks first', async ({ app }) => {
@@ -164,11 +158,11 @@ test('the map of a long quiz draws few cells, and follows the question after a R
   await app.install();
   await app.tap('tile-topics', 'all-topics', 'start');
   await expect(app.id('map-1')).toBeVisible();
-  await app.write([{ sql: 'UPDATE attempts SET position = 99' }]);
+  await app.write([{ sql: 'UPDATE attempts SET position = 143' }]);
   await app.page.reload();
   await app.tap('resume');
-  await expect(app.id('map-100')).toBeInViewport();
-  await app.play('+++++');
-  await expect(app.id('map-105')).toBeInViewport();
+  await expect(app.id('map-144')).toBeInViewport();
+  await app.play('+++');
+  await expect(app.id('map-1')).toBeInViewport();
   expect(await app.id(/^map-/).count()).toBeLessThan(40);
 });

@@ -24,6 +24,13 @@ test('Home shows a change of category or a reset as soon as it is back', async (
   await expect(app.id('tile-mistakes')).toBeDisabled();
 });
 
+test("a filter by a category's own topic goes with the category", async ({ app }) => {
+  await app.install({ bank: smallBank() });
+  await app.tap('tab-questions', 'filter-topic-shotguns', 'tab-home', 'switch-category');
+  await app.tap('category-rifled', 'tab-questions');
+  await expect(app.id('filter-all')).toBeChecked();
+});
+
 test('Home offers an exam once everything is learnt', async ({ app }) => {
   await app.install({ bank: smallBank() });
   await app.train('shotguns', '++');

@@ -81,3 +81,14 @@ test('an update that cannot be stored offers a retry', async ({ app }) => {
   await app.tap('confirm');
   await expect(app.text('Updated to version 2')).toBeVisible();
 });
+
+test('a bank without the chosen category asks for another', async ({ app }) => {
+  const bank = smallBank();
+  await app.install({ bank });
+  await app.train('shotguns', '-');
+  const rest = { categories: bank.categories.slice(1), topics: bank.topics.toSpliced(2, 1) };
+  await app.launch({ bank: edited(bank, { s1: null, s2: null }, rest) });
+  await expect(app.page.getByText('Your category is no longer')).toBeVisible();
+  await app.tap('category-rifled', 'tile-questions', 'filter-archived');
+  await app.expectRows('question', ['s1']);
+});

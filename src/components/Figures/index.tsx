@@ -6,7 +6,7 @@ import { themedStyles } from '../../theme/theme';
 import { space } from '../../theme/tokens';
 import { Text } from '../Text';
 
-export interface Figure {
+interface Figure {
   id: string;
   value: string | number;
   label: string;

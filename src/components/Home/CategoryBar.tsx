@@ -59,7 +59,7 @@ export function CategoryBar(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingTop: space.gap },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: space.gap },
   stacked: { flexWrap: 'wrap-reverse', justifyContent: 'flex-end' },
   wide: { minWidth: '100%' },
   switcher: {

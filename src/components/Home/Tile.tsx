@@ -1,5 +1,6 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useTexts } from '../../i18n/texts';
 import type { ColorName } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
 import { themedStyles, useTheme } from '../../theme/theme';
@@ -13,42 +14,40 @@ interface Props {
   label: string;
   icon: IconName;
   color: ColorName;
-  /** A tile that counts nothing is disabled, and shows the hint. */
+  /** A tile that counts nothing is disabled, and says so. */
   count?: number;
-  emptyHint: string;
   onPress(): void;
 }
 
-export const Tile = memo(
-  ({ label, icon, color, count, emptyHint, ...rest }: Props): ReactElement => {
-    const { colors } = useTheme();
-    const styles = useStyles();
-    const isEmpty = count === 0;
-    const discColor = isEmpty ? 'discGrey' : color;
-    return (
-      <TappableCard {...rest} disabled={isEmpty} style={styles.tile}>
-        <Disc icon={icon} color={discColor} ink="onDisc" />
-        <View style={styles.words}>
-          <Text variant="tag" color={isEmpty ? 'muted' : 'text'} style={styles.text}>
-            {label}
+export function Tile({ label, icon, color, count, ...rest }: Props): ReactElement {
+  const { t } = useTexts();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const isEmpty = count === 0;
+  const discColor = isEmpty ? 'discGrey' : color;
+  return (
+    <TappableCard {...rest} disabled={isEmpty} style={styles.tile}>
+      <Disc icon={icon} color={discColor} ink="onDisc" />
+      <View style={styles.words}>
+        <Text variant="tag" color={isEmpty ? 'muted' : 'text'} style={styles.text}>
+          {label}
+        </Text>
+        {isEmpty && (
+          <Text variant="caption" color="muted" style={styles.text}>
+            {t('common.nothingYet')}
           </Text>
-          {isEmpty && (
-            <Text variant="caption" color="muted" style={styles.text}>
-              {emptyHint}
-            </Text>
-          )}
-        </View>
-        {count !== undefined && (
-          <View style={[styles.badge, { backgroundColor: colors[isEmpty ? 'track' : color] }]}>
-            <Text variant="tag" color={isEmpty ? 'muted' : 'onDisc'}>
-              {count}
-            </Text>
-          </View>
         )}
-      </TappableCard>
-    );
-  },
-);
+      </View>
+      {count !== undefined && (
+        <View style={[styles.badge, { backgroundColor: colors[isEmpty ? 'track' : color] }]}>
+          <Text variant="tag" color={isEmpty ? 'muted' : 'onDisc'}>
+            {count}
+          </Text>
+        </View>
+      )}
+    </TappableCard>
+  );
+}
 
 const useStyles = themedStyles(({ isCramped }) => ({
   tile: isCramped

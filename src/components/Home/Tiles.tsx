@@ -1,5 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n/texts';
 import { useStack } from '../../navigation/routes';
@@ -7,38 +7,75 @@ import { space } from '../../theme/tokens';
 import { Tile } from './Tile';
 
 const TILES = [
-  ['exam', 'modes.exam', 'exam', 'discNavy', 'ExamSetup'],
-  ['training', 'modes.training', 'training', 'discTeal', 'Training'],
-  ['marathon', 'modes.marathon', 'marathon', 'discOrange', 'Marathon'],
-  ['topics', 'modes.topics', 'topics', 'discBlue', 'Topics'],
-  ['mistakes', 'modes.mistakes', 'mistakes', 'discRed', 'Mistakes'],
-  ['favourites', 'modes.favourites', 'star', 'discAmber', 'Favourites'],
-  ['questions', 'tabs.Questions', 'questions', 'discGreen', 'Questions'],
-  ['legislation', 'home.legislation', 'law', 'discNavy', 'Legislation'],
-  ['statistics', 'tabs.Statistics', 'statistics', 'discTeal', 'Statistics'],
+  { id: 'exam', label: 'modes.exam', icon: 'exam', color: 'discNavy', route: 'ExamSetup' },
+  {
+    id: 'training',
+    label: 'modes.training',
+    icon: 'training',
+    color: 'discTeal',
+    route: 'Training',
+  },
+  {
+    id: 'marathon',
+    label: 'modes.marathon',
+    icon: 'marathon',
+    color: 'discOrange',
+    route: 'Marathon',
+  },
+  { id: 'topics', label: 'modes.topics', icon: 'topics', color: 'discBlue', route: 'Topics' },
+  {
+    id: 'mistakes',
+    label: 'modes.mistakes',
+    icon: 'mistakes',
+    color: 'discRed',
+    route: 'Mistakes',
+  },
+  {
+    id: 'favourites',
+    label: 'modes.favourites',
+    icon: 'star',
+    color: 'discAmber',
+    route: 'Favourites',
+  },
+  {
+    id: 'questions',
+    label: 'tabs.Questions',
+    icon: 'questions',
+    color: 'discGreen',
+    route: 'Questions',
+  },
+  {
+    id: 'legislation',
+    label: 'home.legislation',
+    icon: 'law',
+    color: 'discNavy',
+    route: 'Legislation',
+  },
+  {
+    id: 'statistics',
+    label: 'tabs.Statistics',
+    icon: 'statistics',
+    color: 'discTeal',
+    route: 'Statistics',
+  },
 ] as const;
 
-type TileId = (typeof TILES)[number][0];
+type TileId = (typeof TILES)[number]['id'];
 
 export function Tiles({ counts }: { counts: Partial<Record<TileId, number>> }): ReactElement {
   const { t } = useTexts();
   const stack = useStack();
-  const tiles = useMemo(
-    () =>
-      TILES.map(([id, label, icon, color, route]) => ({
-        id,
-        label: t(label),
-        icon,
-        color,
-        emptyHint: t('common.nothingYet'),
-        onPress: () => stack.dispatch(CommonActions.navigate(route)),
-      })),
-    [t, stack],
-  );
   return (
     <View style={styles.grid}>
-      {tiles.map(({ id, ...tile }) => (
-        <Tile key={id} testID={`tile-${id}`} count={counts[id]} {...tile} />
+      {TILES.map(({ id, label, route, ...disc }) => (
+        <Tile
+          {...disc}
+          key={id}
+          testID={`tile-${id}`}
+          label={t(label)}
+          count={counts[id]}
+          onPress={() => stack.dispatch(CommonActions.navigate(route))}
+        />
       ))}
     </View>
   );

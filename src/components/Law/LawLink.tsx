@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { isWebLink, siteName } from '../../domain/link';
 import { useRuntime } from '../../hooks/runtime';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { size } from '../../theme/tokens';
@@ -13,6 +14,21 @@ import { Text } from '../Text';
 interface Props {
   url: string;
   isOfficial?: boolean;
+}
+
+function Unopened({ url }: { url: string }): ReactNode {
+  const { t } = useTexts();
+  useAnnouncement(t('law.openFailed'));
+  return (
+    <View role="alert" style={layout.lines}>
+      <Text variant="caption" color="danger">
+        {t('law.openFailed')}
+      </Text>
+      <Text selectable variant="small">
+        {url}
+      </Text>
+    </View>
+  );
 }
 
 /** Every link out of the app. It opens in the system's browser. */
@@ -57,16 +73,7 @@ export function LawLink({ url, isOfficial = false }: Props): ReactNode {
         label={t(isOfficial ? 'law.openOfficial' : 'law.open', { site: siteName(url) })}
         onPress={open}
       />
-      {hasFailed && (
-        <View role="alert" aria-live="polite" style={layout.lines}>
-          <Text variant="caption" color="danger">
-            {t('law.openFailed')}
-          </Text>
-          <Text selectable variant="small">
-            {url}
-          </Text>
-        </View>
-      )}
+      {hasFailed && <Unopened url={url} />}
     </>
   );
 }

@@ -20,7 +20,12 @@ export function CountStepper({ count, onChange }: Props): ReactElement {
   const { t } = useTexts();
   const styles = useStyles();
   const disabled = count === 0;
-  const color = disabled ? 'outline' : 'text';
+  const step = {
+    disabled,
+    color: disabled ? 'outline' : 'text',
+
+    style: styles.step,
+  } as const;
   const shortcuts = [
     { id: 'count-less-10', label: `−${LEAP}`, target: count - LEAP },
     { id: 'count-more-10', label: `+${LEAP}`, target: count + LEAP },
@@ -36,23 +41,19 @@ export function CountStepper({ count, onChange }: Props): ReactElement {
           <IconButton
             testID="count-less"
             icon="minus"
-            color={color}
             label={t('marathon.fewer')}
-            disabled={disabled}
             onPress={() => onChange(count - 1)}
-            style={styles.step}
+            {...step}
           />
-          <Text testID="count" aria-live="polite" variant="heading" style={styles.count}>
+          <Text testID="count" variant="heading" style={styles.count}>
             {count}
           </Text>
           <IconButton
             testID="count-more"
             icon="plus"
-            color={color}
             label={t('marathon.more')}
-            disabled={disabled}
             onPress={() => onChange(count + 1)}
-            style={styles.step}
+            {...step}
           />
         </View>
       </View>

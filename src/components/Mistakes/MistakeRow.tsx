@@ -67,7 +67,7 @@ export const MistakeRow = memo(({ mistake, onRemove }: Props): ReactElement => {
         </Tappable>
         <IconButton
           testID="remove"
-          icon="close"
+          icon="delete"
           color="muted"
           label={t('mistakes.remove')}
           onPress={() => onRemove(mistake)}

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from '../../theme/icons';
 import { layout } from '../../theme/layout';
@@ -19,6 +19,8 @@ interface Props {
 export function Dialog({ icon, title, onDismiss, children }: Props): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  // A keyboard that was open before the dialog would cover its buttons.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Scrim holds="dialog" onDismiss={onDismiss}>
       <ScrollView

@@ -6,6 +6,7 @@ import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { PromptDialog } from './PromptDialog';
 import { DismissStack } from './Scrim';
+import { TapShield } from './TapShield';
 import { Toast } from './Toast';
 
 const TOAST_BASE_MS = 1_500;
@@ -18,7 +19,7 @@ const TOAST_MS_PER_LETTER = 60;
 export function OverlayHost(): ReactNode {
   const { t } = useTexts();
   const { overlay } = useRuntime();
-  const { panel, prompts, toast } = useStore(overlay);
+  const { panel, prompts, toast, scene } = useStore(overlay);
   const [prompt] = prompts;
   const [dismissals] = useState<(() => void)[]>([]);
 
@@ -30,9 +31,14 @@ export function OverlayHost(): ReactNode {
     }
   }, [toast, overlay]);
 
-  const shownToast = toast && <Toast message={toast.message} />;
+  const topLayer = (
+    <>
+      {toast && <Toast message={toast.message} />}
+      {scene > 0 && <TapShield key={scene} />}
+    </>
+  );
   if (!panel && !prompt) {
-    return shownToast;
+    return topLayer;
   }
   return (
     <Modal
@@ -49,7 +55,7 @@ export function OverlayHost(): ReactNode {
         </View>
         {prompt && <PromptDialog {...prompt} />}
       </DismissStack>
-      {shownToast}
+      {topLayer}
     </Modal>
   );
 }

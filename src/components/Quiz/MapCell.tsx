@@ -43,6 +43,7 @@ export const MapCell = memo(({ position, width, onPress }: Props): ReactElement 
     <Tappable
       testID={`map-${number}`}
       aria-label={t(`quiz.cell.${state}`, { number })}
+      accessibilityHint={isCurrent ? t('quiz.currentCell') : undefined}
       onPress={() => onPress(position)}
       style={[styles.cell, styles[state], isCurrent && styles.current, { width }]}
     >

@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSitting } from '../../hooks/quiz/useSitting';
 import { useRuntime } from '../../hooks/runtime';
@@ -25,22 +25,20 @@ export const QuestionMap = memo((): ReactElement => {
   const width = Math.max(size.touch, digitsWidth + space.sm);
   const step = width + CELL_GAP;
   const visible = Math.floor((columnWidth - space.md) / step);
-  const firstCellFor = useCallback(
-    (position = 0) => Math.max(0, Math.min(position - Math.floor(visible / 2), total - visible)),
-    [visible, total],
-  );
-  const [initialCell] = useState(() => firstCellFor(quiz.getState().sitting?.attempt.position));
+  const follow = useCallback(() => {
+    const position = quiz.getState().sitting?.attempt.position ?? 0;
+    const firstCell = Math.max(0, position - Math.floor(visible / 2));
+    list.current?.scrollToOffset({ offset: firstCell * step, animated: false });
+  }, [quiz, visible, step]);
 
   useEffect(
     () =>
       quiz.subscribe(({ sitting }, previous) => {
-        const position = sitting?.attempt.position;
-        if (position !== previous.sitting?.attempt.position) {
-          const offset = firstCellFor(position) * step;
-          afterFrame(() => list.current?.scrollToOffset({ offset, animated: false }));
+        if (sitting?.attempt.position !== previous.sitting?.attempt.position) {
+          afterFrame(follow);
         }
       }),
-    [quiz, firstCellFor, step],
+    [quiz, follow],
   );
 
   const goTo = useCallback((position: number) => safely(() => quiz.goTo(position)), [safely, quiz]);
@@ -59,7 +57,7 @@ export const QuestionMap = memo((): ReactElement => {
       keyExtractor={String}
       renderItem={renderCell}
       getItemLayout={(_, index) => ({ index, length: step, offset: step * index })}
-      initialScrollIndex={initialCell}
+      onContentSizeChange={follow}
       initialNumToRender={visible + 1}
       windowSize={2}
       showsHorizontalScrollIndicator={false}

@@ -1,9 +1,10 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { optionsInAttempt } from '../../domain/options';
 import { STREAK_AFTER } from '../../domain/progress';
 import { rightTextOf } from '../../domain/question';
 import { isStudyMode } from '../../domain/quizRequest';
+import { usePressOrigin } from '../../hooks/quiz/usePressOrigin';
 import type { QuizControls } from '../../hooks/quiz/useQuizControls';
 import { useSitting } from '../../hooks/quiz/useSitting';
 import { useRuntime } from '../../hooks/runtime';
@@ -35,17 +36,11 @@ export function QuizQuestion({ onPick }: { onPick: QuizControls['pick'] }): Reac
   const { isInMistakes, correctStreak } = question.progress;
   const streakBefore = isStudy && isInMistakes ? correctStreak : null;
 
-  // A press belongs to the question that was on screen when the finger came down.
-  const touchedId = useRef<string>(null);
-  function noteTouch(): boolean {
-    touchedId.current = question.id;
-    return false;
-  }
+  const [watchTouches, beganHere] = usePressOrigin(question.id);
   function pick(optionIndex: number): void {
-    if ((touchedId.current ?? question.id) === question.id) {
+    if (beganHere()) {
       onPick(question, optionIndex);
     }
-    touchedId.current = null;
   }
 
   async function showExplanation({ nativeEvent }: LayoutChangeEvent): Promise<void> {
@@ -60,7 +55,7 @@ export function QuizQuestion({ onPick }: { onPick: QuizControls['pick'] }): Reac
         question={question}
         streak={revealed ? STREAK_AFTER[revealed.effect ?? 'none'] : streakBefore}
       />
-      <View onStartShouldSetResponderCapture={revealed ? undefined : noteTouch}>
+      <View {...(!revealed && watchTouches)}>
         <Options
           options={optionsInAttempt(question, attempt)}
           onPick={revealed ? undefined : pick}

@@ -15,7 +15,9 @@ export function ResultActions({ result }: { result: AttemptResult }): ReactEleme
   const startQuiz = useStartQuiz('replace');
   const { attempt, remainingIds, mistakeCount } = result;
   const isRound = attempt.mode === 'mistakes';
-  const wrongIds = questionsWith(result, 'wrong').map(({ id }) => id);
+  const wrongIds = questionsWith(result, 'wrong')
+    .map(({ id }) => id)
+    .filter(id => remainingIds.includes(id));
 
   function renderAgain(): ReactNode {
     if (!isRound) {

@@ -38,11 +38,7 @@ function sectionOf(result: AttemptResult, outcome: Outcome): Item[] {
     result.attempt.mode === 'mistakes' && outcome === 'wrong' ? lawToReread(questions) : [];
   return [
     { kind: 'heading', outcome },
-    ...questions.map((question): Item => ({
-      kind: 'question',
-
-      question,
-    })),
+    ...questions.map((question): Item => ({ kind: 'question', question })),
     ...laws.map((law): Item => ({ kind: 'law', law })),
   ];
 }

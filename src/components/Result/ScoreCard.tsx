@@ -71,10 +71,11 @@ export function ScoreCard({ result }: { result: AttemptResult }): ReactElement {
   const answered = [...attempt.answers.values()].filter(
     answer => answer.chosenIndex !== null,
   ).length;
+  const duration = useDuration(attempt.elapsedMs / 1000);
   const details = [
     t('result.correct', { part: attempt.correct, whole: attempt.total }),
     answered < attempt.total && t('result.answered', { part: answered, whole: attempt.total }),
-    useDuration(attempt.elapsedMs / 1000),
+    duration,
   ];
   const figures = outcomesOf(attempt).map(outcome => ({
     id: outcome,

@@ -2,9 +2,12 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n/texts';
 import { useStack } from '../../navigation/routes';
+import { useTheme } from '../../theme/theme';
 import { size, space } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+
+const NARROW_WIDTH = 370;
 
 export interface HeaderProps {
   title: ReactNode;
@@ -25,20 +28,26 @@ const BackButton = memo((): ReactElement => {
 });
 
 export function Header({ title, actions }: HeaderProps): ReactElement {
+  const { columnWidth, fontScale } = useTheme();
+  const actionsWidth = actions === undefined ? 0 : 2 * size.touch;
+  // Equal sides centre the title, but a narrow screen needs their room more.
+  const isNarrow = columnWidth / fontScale < NARROW_WIDTH;
+  const sideWidth = Math.max(size.touch, actionsWidth);
   return (
     <View style={styles.header}>
-      <View style={styles.start}>
+      <View style={[styles.side, { minWidth: isNarrow ? size.touch : sideWidth }]}>
         <BackButton />
       </View>
       <Text role="heading" variant="header" style={styles.title}>
         {title}
       </Text>
-      <View style={[styles.end, actions !== undefined && styles.actions]}>{actions}</View>
+      <View style={[styles.side, styles.end, { minWidth: isNarrow ? actionsWidth : sideWidth }]}>
+        {actions}
+      </View>
     </View>
   );
 }
 
-// The sides share what the title leaves, which centres it until it needs their room.
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
@@ -46,8 +55,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingVertical: space.sm,
   },
-  start: { flex: 1, minWidth: size.touch, flexDirection: 'row' },
+  side: { flex: 1, flexDirection: 'row' },
   title: { flexShrink: 1, textAlign: 'center' },
-  end: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
-  actions: { minWidth: 2 * size.touch },
+  end: { justifyContent: 'flex-end' },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { Button } from '../Button';
@@ -13,12 +14,15 @@ interface Props {
 
 export function StartFooter({ count, onStart }: Props): ReactElement {
   const { t } = useTexts();
+  const size =
+    count > 0
+      ? t('picker.chosen', { questions: t('common.questions', { count }) })
+      : t('picker.choose');
+  useAnnouncement(size);
   return (
     <Footer>
       <Text testID="test-size" variant="caption" color="muted" style={layout.centredText}>
-        {count > 0
-          ? t('picker.chosen', { questions: t('common.questions', { count }) })
-          : t('picker.choose')}
+        {size}{' '}
       </Text>
       <Button testID="start" label={t('common.start')} disabled={count === 0} onPress={onStart} />
     </Footer>

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTexts } from '../../i18n/texts';
 import type { TabRoutes } from '../../navigation/routes';
@@ -17,6 +17,9 @@ const TABS: [keyof TabRoutes, IconName][] = [
   ['Questions', 'questions'],
   ['Statistics', 'statistics'],
 ];
+
+// VoiceOver has no trait for a tab.
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' } as const);
 
 interface Props extends Pick<BottomTabBarProps, 'navigation'> {
   activeIndex: number;
@@ -37,7 +40,7 @@ export const TabBar = memo(({ activeIndex, navigation }: Props): ReactElement =>
             <Tappable
               key={name}
               testID={`tab-${icon}`}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={label}
               aria-selected={isActive}
               onPress={() => navigation.navigate(name)}

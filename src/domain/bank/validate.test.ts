@@ -63,6 +63,12 @@ test('takes a bank with no optional field, and ignores unknown ones', () => {
   expect(verdict.bank).not.toHaveProperty('sponsor');
 });
 
+test('a question flagged as retired is left out', () => {
+  expect(validateBank(edited(bank, { s1: { retired: true }, s2: { retired: false } }))).toEqual(
+    validateBank(edited(bank, { s1: null })),
+  );
+});
+
 test('a higher format asks for a newer app, whatever else it holds', () => {
   expect(validateBank({ format: 2 })).toEqual({ kind: 'newerFormat' });
 });

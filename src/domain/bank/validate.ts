@@ -42,7 +42,19 @@ function refuse(file: unknown, faults: Inconsistency[]): BankVerdict {
   };
 }
 
-export function validateBank(file: unknown): BankVerdict {
+/** To flag a question as retired is the same as to leave it out. */
+function withoutRetired(file: unknown): unknown {
+  const questions = fieldOf(file, 'questions');
+  return Array.isArray(questions)
+    ? {
+        ...(file as object),
+        questions: questions.filter(each => fieldOf(each, 'retired') !== true),
+      }
+    : file;
+}
+
+export function validateBank(input: unknown): BankVerdict {
+  const file = withoutRetired(input);
   const format = fieldOf(file, 'format');
   if (typeof format === 'number' && format > BANK_FORMAT) {
     return { kind: 'newerFormat' };

@@ -14,7 +14,7 @@ import { useCategoryId, useRuntime } from '../runtime';
 import { useSafely } from '../useSafely';
 
 /** What makes a read stale: a new bank, a star or note, or anything at all that the user does. */
-export type Subject = 'bank' | 'marks' | 'progress';
+type Subject = 'bank' | 'marks' | 'progress';
 
 interface ReadContext {
   db: Database;
@@ -76,15 +76,17 @@ type Write = (statements: (now: Instant) => Statement[]) => Promise<boolean>;
 
 /** Stores a change, then refreshes what shows it. Gives whether the change was stored. */
 export function useWrite(alsoRefresh?: Subject): Write {
-  const { db, services } = useRuntime();
+  const { db, services, overlay } = useRuntime();
   const client = useQueryClient();
   const safely = useSafely();
   return useCallback<Write>(
     statements =>
       safely(async () => {
         await db.exclusively(() => db.batch(statements(toInstant(services.clock.now()))));
+        // A row that goes lets the next one slide under the finger.
+        overlay.shield();
         await refresh(client, 'progress', ...(alsoRefresh ? [alsoRefresh] : []));
       }),
-    [db, services, client, safely, alsoRefresh],
+    [db, services, overlay, client, safely, alsoRefresh],
   );
 }

@@ -9,7 +9,7 @@ import { useRead, useWrite } from './cache';
 
 const NONE: Mistake[] = [];
 
-export interface Removals {
+interface Removals {
   /** The mistakes that Undo can still bring back, as they were. */
   removed: Mistake[];
   remove(mistake: Mistake): void;

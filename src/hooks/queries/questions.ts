@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { readTopics } from '../../db/bank';
 import { readFullQuestion } from '../../db/fullQuestion';
-import { readArchive, readQuestionList, type SearchableQuestion } from '../../db/questions';
-import type { FullQuestion, TopicSummary } from '../../domain/question';
+import { readArchive, readQuestionList } from '../../db/questions';
+import type { FullQuestion, SearchableQuestion, TopicSummary } from '../../domain/question';
 import { useRead } from './cache';
 
 export interface Catalogue {

@@ -28,7 +28,7 @@ export function startDeviceServices(): Services {
     crashReporter,
     watchConnection,
     openLink: url => Linking.openURL(url),
-    deviceLanguage: getLocales()[0]?.languageCode ?? '',
+    deviceLanguage: () => getLocales()[0]?.languageCode ?? '',
     fontScale: () => PixelRatio.getFontScale(),
     appVersion,
     clock,
