@@ -268,7 +268,7 @@ export const ru = {
       mustRead: 'Главное',
       changes: 'Что изменилось',
     },
-    asOf: 'По состоянию на {{date, day}} года',
+    asOf: 'Законы — по состоянию на {{date, day}} года',
     readBeforeExam: 'Прочитать перед экзаменом',
     document: 'Документ',
     provision: 'Норма',
