@@ -26,6 +26,10 @@ export function readMistakes(db: Database, categoryId: string): Promise<Mistake[
   );
 }
 
+export function readMistakeIds(db: Database, categoryId: string): Promise<string[]> {
+  return queryIds(db, `SELECT q.id ${MISTAKES}`, [categoryId]);
+}
+
 export async function readMistakesAmong(db: Database, questionIds: string[]): Promise<string[]> {
   const rows = await queryWithIds<{ questionId: string }>(
     db,

@@ -39,9 +39,10 @@ function textOf({ title, shortTitle, description, edition }: LawDoc): string {
 
 /** Makes a search that finds provisions, and falls back on whole documents when there are none. */
 export function createLawSearch({ docs, provisions }: LawLibrary): (query: string) => LawLibrary {
-  const entries = provisions.map(entryOf);
+  let entries: Entry[] | undefined;
 
   return query => {
+    entries ??= provisions.map(entryOf);
     const { steps, words } = parseQuery(query);
     const hasWords = wordMatcher(withoutEndings(words));
     const found = steps.reduce(

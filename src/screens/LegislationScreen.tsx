@@ -10,6 +10,7 @@ import { Screen } from '../components/Screen';
 import { Toolbar } from '../components/Screen/Bar';
 import { SearchBox } from '../components/SearchBox';
 import type { LawLibrary } from '../domain/law';
+import { createLawSearch } from '../domain/lawSearch';
 import { useLawLibrary } from '../hooks/queries/law';
 import { useTexts } from '../i18n/texts';
 
@@ -23,6 +24,7 @@ function Legislation({ library }: { library: LawLibrary }): ReactElement {
     () => library.provisions.filter(provision => provision.mustRead),
     [library],
   );
+  const search = useMemo(() => createLawSearch(library), [library]);
   const isSearching = query.trim() !== '';
 
   function renderView(): ReactElement {
@@ -58,7 +60,7 @@ function Legislation({ library }: { library: LawLibrary }): ReactElement {
         )}
       </Toolbar>
       {isSearching ? (
-        <SearchView library={library} query={query} onClear={() => setQuery('')} />
+        <SearchView search={search} query={query} onClear={() => setQuery('')} />
       ) : (
         renderView()
       )}

@@ -22,15 +22,21 @@ function CurrentMarks(): ReactElement {
   return <MarkButtons questionId={useSitting(({ question }) => question.id)} />;
 }
 
+/** By itself, so that the attempt's end does not redraw a quiz that is about to go. */
+function Exit(): null {
+  useQuizExit();
+  return null;
+}
+
 export function QuizScreen(): ReactElement {
   const controls = useQuizControls();
   useQuizClock();
-  useQuizExit();
   return (
     <Screen title={<Position />} actions={<CurrentMarks />}>
       <QuestionMap />
       <QuizQuestion onPick={controls.pick} />
       <QuizFooter controls={controls} />
+      <Exit />
     </Screen>
   );
 }

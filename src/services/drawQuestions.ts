@@ -1,11 +1,11 @@
 import type { Database } from '../db/database';
 import { readFavourites } from '../db/favourites';
-import { readDueRechecks, readMistakes } from '../db/mistakes';
+import { readDueRechecks, readMistakeIds, readMistakes } from '../db/mistakes';
 import { readStageQuestions } from '../db/progress';
 import { readExamPool, readOfferedQuestions } from '../db/questions';
 import type { BankHeader } from '../domain/bank/schema';
 import { inScope } from '../domain/mistakes';
-import { clampMarathonCount, type QuizRequest } from '../domain/quizRequest';
+import { clampMarathonCount, type QuizRequest, type RoundScope } from '../domain/quizRequest';
 import { shuffled, type Random } from '../domain/random';
 import type { Instant } from '../domain/time';
 
@@ -24,6 +24,13 @@ function idsOf(questions: { id: string }[]): string[] {
 async function readTopicPool({ db, categoryId }: Draw, topicIds: string[]): Promise<string[]> {
   const offered = await readOfferedQuestions(db, categoryId);
   return idsOf(offered.filter(({ topicId }) => topicIds.includes(topicId)));
+}
+
+async function readRound({ db, categoryId }: Draw, scope: RoundScope): Promise<string[]> {
+  // The usual round needs no sifting, so it skips reading every mistake's text.
+  return scope.by === 'all'
+    ? readMistakeIds(db, categoryId)
+    : idsOf(inScope(await readMistakes(db, categoryId), scope));
 }
 
 /** The ids of a new attempt's questions, in the order to ask them. */
@@ -47,7 +54,7 @@ export async function drawQuestions(request: QuizRequest, draw: Draw): Promise<s
     case 'favourites':
       return idsOf(await readFavourites(db, categoryId));
     case 'round':
-      return shuffled(idsOf(inScope(await readMistakes(db, categoryId), request.scope)), random);
+      return shuffled(await readRound(draw, request.scope), random);
     case 'recheck':
       return shuffled(await readDueRechecks(db, categoryId, now), random);
     case 'set': {

@@ -25,8 +25,6 @@ const useStyles = themedStyles(({ colors, isCramped }) => ({
     borderColor: colors.line,
     borderRadius: radius.lg,
     borderWidth: 1,
-    // A heavier lower edge lifts the card as a shadow would, and costs nothing to draw.
-    borderBottomWidth: 2,
   },
   padded: { padding: isCramped ? space.gap : space.card, gap: space.sm },
 }));

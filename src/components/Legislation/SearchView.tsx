@@ -1,20 +1,18 @@
 import { useMemo, type ReactElement } from 'react';
 import type { LawLibrary } from '../../domain/law';
-import { createLawSearch } from '../../domain/lawSearch';
 import { useTexts } from '../../i18n/texts';
 import { EmptyState } from '../EmptyState';
 import { ProvisionList } from '../Law/ProvisionList';
 import { DocumentCard } from './DocumentCard';
 
 interface Props {
-  library: LawLibrary;
+  search(query: string): LawLibrary;
   query: string;
   onClear(): void;
 }
 
-export function SearchView({ library, query, onClear }: Props): ReactElement {
+export function SearchView({ search, query, onClear }: Props): ReactElement {
   const { t } = useTexts();
-  const search = useMemo(() => createLawSearch(library), [library]);
   const { docs, provisions } = useMemo(() => search(query), [search, query]);
   const nothingFound = (
     <EmptyState
