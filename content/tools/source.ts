@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import { fieldOf } from '../../src/domain/bank/fieldOf';
 
 export type Path = PropertyKey[];
 
@@ -26,10 +27,6 @@ const inPlainWords: z.core.$ZodErrorMap = issue => {
       return undefined;
   }
 };
-
-function fieldOf(value: unknown, key: PropertyKey): unknown {
-  return Object(value)[key];
-}
 
 /** A value in a source file. It knows where it stands, so it can say what is wrong there. */
 export class Source {

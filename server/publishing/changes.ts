@@ -6,6 +6,7 @@ import {
   type Change,
 } from '../../src/domain/bank/diff';
 import type { Bank, Provision, Question } from '../../src/domain/bank/schema';
+import { rightTextOf } from '../../src/domain/question';
 import { outline, section } from '../text';
 
 const EXAM_RULES = ['examQuestionCount', 'examMaxErrors', 'examTimeLimitSec'] as const;
@@ -28,9 +29,7 @@ function withText(question: Question): string {
 
 /** By text, so that reordered options are not taken for a new answer. */
 function describeAnswer(change: Change<Question>): string[] {
-  const [oldAnswer, newAnswer] = [change.before, change.after].map(
-    ({ options, correctIndex }) => options[correctIndex],
-  );
+  const [oldAnswer, newAnswer] = [change.before, change.after].map(rightTextOf);
   const answers =
     oldAnswer === newAnswer ? [] : [`old answer: ${oldAnswer}`, `new answer: ${newAnswer}`];
   if (isRevised(change)) {

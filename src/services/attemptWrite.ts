@@ -33,7 +33,7 @@ export async function prepareAttemptWrite(
     answer => answer !== before.answers.get(answer.questionId),
   );
   return {
-    attempt: counted.length > 0 ? { ...after, answers } : after,
+    attempt: { ...after, answers },
     statements: [...putAttempt(after), ...putAnswers(after.id, changed), ...putProgress(counted)],
   };
 }

@@ -6,7 +6,7 @@ import { clearOutdatedReadMarks } from '../db/law';
 import { learnAfresh } from '../db/progress';
 import { readStoredQuestions } from '../db/questions';
 import { endAttempt } from '../domain/attempt';
-import { diffQuestions } from '../domain/bank/diff';
+import { diffQuestions, isRevised } from '../domain/bank/diff';
 import type { Bank, Question } from '../domain/bank/schema';
 import type { Instant } from '../domain/time';
 import { prepareAttemptWrite } from './attemptWrite';
@@ -62,10 +62,11 @@ export function installBank(
     const affected = [...removed, ...changed.map(change => change.after)];
     const abandonment = await abandonIfAffected(db, bank, affected, now);
     // Retired questions count too: one may return with a new meaning.
-    const revisions = new Map(stored.map(({ id, revision }) => [id, revision]));
-    const revised = bank.questions.filter(
-      ({ id, revision }) => revision > (revisions.get(id) ?? revision),
-    );
+    const storedById = new Map(stored.map(question => [question.id, question]));
+    const revised = bank.questions.filter(after => {
+      const before = storedById.get(after.id);
+      return before && isRevised({ before, after });
+    });
 
     await db.batch(
       [

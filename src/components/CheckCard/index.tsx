@@ -3,11 +3,9 @@ import { View } from 'react-native';
 import { layout } from '../../theme/layout';
 import { TappableCard } from '../Card';
 import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { Label, type LabelProps } from '../Label';
 
-interface Props {
-  label: string;
-  detail?: string;
+interface Props extends LabelProps {
   isChecked: boolean;
   onChange(isChecked: boolean): void;
   testID?: string;
@@ -28,12 +26,7 @@ export function CheckCard({ label, detail, isChecked, onChange, testID }: Props)
         size={24}
       />
       <View style={layout.fill}>
-        <Text variant="label">{label}</Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="muted">
-            {detail}
-          </Text>
-        )}
+        <Label label={label} detail={detail} />
       </View>
     </TappableCard>
   );

@@ -1,4 +1,5 @@
 import { findInconsistencies, type Inconsistency } from './consistency';
+import { fieldOf } from './fieldOf';
 import { BANK_FORMAT } from './limits';
 import { bankSchema, type Bank } from './schema';
 
@@ -13,10 +14,6 @@ export type BankVerdict =
   | { kind: 'valid'; bank: Bank }
   | { kind: 'invalid'; problems: BankProblem[] }
   | { kind: 'newerFormat' };
-
-function fieldOf(value: unknown, key: PropertyKey): unknown {
-  return typeof value === 'object' && value !== null ? Reflect.get(value, key) : undefined;
-}
 
 function describePlace(file: unknown, path: PropertyKey[]): string {
   let value = file;
