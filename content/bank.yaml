@@ -1,6 +1,6 @@
 id: desyatka-ru
 # Installed apps take only a higher version, so raise it with every change to the content.
-version: 1
+version: 2
 publishedAt: 2027-01-07
 lawAsOf: 2027-01-07
 
