@@ -1,5 +1,5 @@
 module.exports = {
   testMatch: ['**/*.test.ts'],
-  roots: ['src', 'server', 'content', 'dev', 'test'],
+  roots: ['src', 'server', 'tools', 'dev', 'test'],
   testTimeout: 60_000,
 };

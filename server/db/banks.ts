@@ -1,6 +1,6 @@
 import { constants, gzipSync } from 'node:zlib';
 import { headerSchema, type BankHeader } from '../../src/domain/bank/schema';
-import type { ValidBankFile } from '../bankFile';
+import type { ValidBankFile } from '../../tools/bankFile';
 import type { Queryable } from './pool';
 
 export interface PublishedBank {

@@ -93,7 +93,7 @@ export async function startBankServer(
 /** Runs the real publish command, and gives what it printed. Throws if it refuses the bank. */
 export async function publishBank(databaseUrl: string, bank: object): Promise<string> {
   const env = { DATABASE_URL: databaseUrl };
-  const { code, stdout, stderr } = await runOnBank('server/publish.ts', bank, [], env);
+  const { code, stdout, stderr } = await runOnBank('tools/publish.ts', bank, [], env);
   if (code !== 0) {
     throw new Error(`bank:publish failed: ${stderr}`);
   }

@@ -1,10 +1,10 @@
 // npm run bank:build -- [--unreleased] [--sources FOLDER] [--out FILE]
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { BUNDLED_BANK, parseBank, summarise } from '../../server/bankFile';
-import { runCommand } from '../../server/command';
-import { compileBank } from './compileBank';
-import { requireHigherVersion } from './versionGuard';
+import { runCommand } from '../server/command';
+import { BUNDLED_BANK, parseBank, summarise } from './bankFile';
+import { requireHigherVersion } from './releasing/versionGuard';
+import { compileBank } from './sources/compileBank';
 
 void runCommand(() => {
   const { sources, out, unreleased } = parseArgs({

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
+import { messageOf } from '../server/command';
 import { BANK_FORMAT, BANK_LIMITS } from '../src/domain/bank/limits';
 import type { Bank } from '../src/domain/bank/schema';
 import { validateBankText } from '../src/domain/bank/validate';
-import { messageOf } from './command';
 import { counted, decodeUtf8, outline } from './text';
 
 /** From the project's root, where npm runs every script. */

@@ -1,10 +1,16 @@
 import type { Pool } from 'pg';
+import {
+  findLatest,
+  hasBankTable,
+  insertBank,
+  loadFile,
+  lockForPublishing,
+} from '../../server/db/banks';
+import { migrate } from '../../server/db/migrations';
+import { inTransaction, type Queryable } from '../../server/db/pool';
 import type { Bank } from '../../src/domain/bank/schema';
 import { validateBankText } from '../../src/domain/bank/validate';
 import type { ValidBankFile } from '../bankFile';
-import { findLatest, hasBankTable, insertBank, loadFile, lockForPublishing } from '../db/banks';
-import { migrate } from '../db/migrations';
-import { inTransaction, type Queryable } from '../db/pool';
 import { describeChanges } from './changes';
 
 /** Prints how the bank differs from the latest published one, and throws if it cannot follow it. */

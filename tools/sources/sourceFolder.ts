@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { messageOf } from '../../server/command';
-import { decodeUtf8 } from '../../server/text';
+import { decodeUtf8 } from '../text';
 import { parseYaml } from './parseYaml';
 import { Source } from './source';
 

@@ -1,9 +1,9 @@
 // npm run bank:links -- [FILE] [--timeout SECONDS]
 import { parseArgs } from 'node:util';
-import { readBankArgument } from '../../server/bankFile';
-import { runCommand } from '../../server/command';
-import { counted, outline, section } from '../../server/text';
-import { checkLinks, collectLinks, type CheckedLink } from './linkCheck';
+import { runCommand } from '../server/command';
+import { readBankArgument } from './bankFile';
+import { checkLinks, collectLinks, type CheckedLink } from './linking/linkCheck';
+import { counted, outline, section } from './text';
 
 function describeLink({ url, detail, usedBy }: CheckedLink): string {
   return outline(`${url} (${detail})`, usedBy);

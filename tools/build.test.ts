@@ -2,8 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { startScript } from '../../server/testing/script';
-import { compileBank } from './compileBank';
+import { startScript } from '../server/testing/script';
+import { compileBank } from './sources/compileBank';
 
 const TOPIC = 'topics/01-use.yaml';
 const ARTICLE = 'law/act/24.yaml';
@@ -195,7 +195,7 @@ describe('a fault is reported once, where it can be fixed', () => {
 describe('npm run bank:build', () => {
   function build(...flags) {
     const args = ['--sources', root, '--out', path.join(root, 'bank.json'), ...flags];
-    return startScript('content/tools/build.ts', args).result;
+    return startScript('tools/build.ts', args).result;
   }
 
   async function commitFirstVersion() {

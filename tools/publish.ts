@@ -1,10 +1,10 @@
 // npm run bank:publish -- [FILE] [--dry-run]
 import { parseArgs } from 'node:util';
+import { messageOf, runCommand } from '../server/command';
+import { createPool } from '../server/db/pool';
+import { databaseSettings, readSettings } from '../server/settings';
 import { readBankArgument, summarise } from './bankFile';
-import { messageOf, runCommand } from './command';
-import { createPool } from './db/pool';
-import { release, review } from './publishing/release';
-import { databaseSettings, readSettings } from './settings';
+import { release, review } from './releasing/release';
 
 void runCommand(async () => {
   const { values, positionals } = parseArgs({

@@ -1,11 +1,11 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import { lockForPublishing } from '../server/db/banks';
+import { createPool, inTransaction } from '../server/db/pool';
+import { startDatabaseProxy } from '../server/testing/databaseProxy';
+import { sampleBank, sampleQuestion } from '../server/testing/sampleBank';
+import { runOnBank } from '../server/testing/script';
 import { BANK_LIMITS } from '../src/domain/bank/limits';
 import { createTestDatabase, query } from '../test/support/postgres';
-import { lockForPublishing } from './db/banks';
-import { createPool, inTransaction } from './db/pool';
-import { startDatabaseProxy } from './testing/databaseProxy';
-import { sampleBank, sampleQuestion } from './testing/sampleBank';
-import { runOnBank } from './testing/script';
 
 let database;
 beforeEach(async () => {
@@ -14,7 +14,7 @@ beforeEach(async () => {
 afterEach(() => database?.drop());
 
 const publish = (bank, args = [], env = {}) =>
-  runOnBank('server/publish.ts', bank, args, { DATABASE_URL: database.url, ...env });
+  runOnBank('tools/publish.ts', bank, args, { DATABASE_URL: database.url, ...env });
 const column = async sql => (await query(database.url, sql)).flatMap(Object.values);
 const versions = () => column('SELECT version FROM bank_versions ORDER BY version');
 const tables = () => column("SELECT tablename FROM pg_tables WHERE schemaname = 'public'");

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { sampleBank } from '../../server/testing/sampleBank';
-import { runOnBank } from '../../server/testing/script';
+import { sampleBank } from '../server/testing/sampleBank';
+import { runOnBank } from '../server/testing/script';
 
 const REDIRECTS = { '/old': '/page', '/to-nowhere': '/gone', '/loop': '/loop' };
 
@@ -41,7 +41,7 @@ async function check([main, official, ...articles], args = []) {
       url: site + page,
     })),
   });
-  const result = await runOnBank('content/tools/links.ts', bank, args);
+  const result = await runOnBank('tools/links.ts', bank, args);
   return { ...result, lines: result.stdout.replaceAll(site, '').trim().split('\n') };
 }
 

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { BUNDLED_BANK } from '../../server/bankFile';
-import { PROJECT_ROOT } from '../../server/testing/script';
-import { compileBank } from './compileBank';
+import { PROJECT_ROOT } from '../server/testing/script';
+import { BUNDLED_BANK } from './bankFile';
+import { compileBank } from './sources/compileBank';
 
 const bank = compileBank(path.join(PROJECT_ROOT, 'content'));
 const questionsOf = topic => bank.questions.filter(question => question.topicId === topic.id);

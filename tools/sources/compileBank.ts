@@ -1,7 +1,7 @@
-import { counted, outline } from '../../server/text';
 import { findInconsistencies, type Inconsistency } from '../../src/domain/bank/consistency';
 import { BANK_FORMAT } from '../../src/domain/bank/limits';
 import { bankSchema, type Bank } from '../../src/domain/bank/schema';
+import { counted, outline } from '../text';
 import { imageFile, readImages } from './readImages';
 import { readLaw } from './readLaw';
 import { readTopics } from './readTopics';
