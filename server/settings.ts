@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { isWebLink } from '../src/domain/link';
+import { isWebLink } from '../src/domain/bank/link';
 
 const DATABASE_URL_HINT =
   "must be set to PostgreSQL's address, such as postgres://user:password@localhost/desyatka";

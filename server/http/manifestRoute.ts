@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { BankManifest } from '../../src/domain/bank/schema';
-import { isWebLink } from '../../src/domain/link';
+import { isWebLink } from '../../src/domain/bank/link';
 import { findLatest } from '../db/banks';
 import type { Database } from '../db/database';
 import { filePath } from './fileRoute';

@@ -1,6 +1,6 @@
 import { BANK_LIMITS } from '../domain/bank/limits';
 import { manifestSchema } from '../domain/bank/schema';
-import { isSecureLink, isWebLink } from '../domain/link';
+import { isSecureLink, isWebLink } from '../domain/bank/link';
 import type { BankApi, Download, DownloadedFile, TransferOptions } from './bankApi';
 
 const TIMEOUT_MS = 15_000;

@@ -4,6 +4,7 @@ import { bankSchema, type Bank } from '../../src/domain/bank/schema';
 import { counted, outline } from '../text';
 import { imageFile, readImages } from './readImages';
 import { readLaw } from './readLaw';
+import { readGlossary, readGuide, readTickets } from './readStudyAids';
 import { readTopics } from './readTopics';
 import type { Source, Sourced } from './source';
 import { SourceFolder } from './sourceFolder';
@@ -15,8 +16,12 @@ const SOURCE_KEYS: Record<PropertyKey, string> = {
   imageUrl: 'image',
   lawDocId: 'folder',
   provisionId: 'provision',
+  questionIds: 'questions',
+  relatedIds: 'related',
+  termIds: 'terms',
+  topicId: 'topic',
 };
-const LAW_REFERENCES: unknown[] = ['lawDocId', 'provisionId'];
+const LAW_REFERENCES: unknown[] = ['lawDocId', 'provisionId', 'relatedIds'];
 
 interface Origins {
   folder: SourceFolder;
@@ -30,7 +35,7 @@ function valuesOf<Value>(parts: Sourced<Value>[]): Value[] {
 
 /** Whether a fault only follows from another one, which is reported where it can be fixed. */
 function isEcho({ path }: Inconsistency, isLawWhole: boolean): boolean {
-  const field = path.at(-1);
+  const field = path[2];
   return field === 'lawRefId' || (!isLawWhole && LAW_REFERENCES.includes(field));
 }
 
@@ -54,6 +59,9 @@ function assemble(folder: SourceFolder): Bank | undefined {
   const { lawDocs, provisions, isWhole } = readLaw(folder);
   const { topics, questions } = readTopics(folder, valuesOf(provisions));
   const images = readImages(folder, questions);
+  const glossary = readGlossary(folder);
+  const guide = readGuide(folder);
+  const tickets = readTickets(folder);
   if (!settings) {
     return undefined;
   }
@@ -65,12 +73,15 @@ function assemble(folder: SourceFolder): Bank | undefined {
     questions: valuesOf(questions),
     lawDocs: valuesOf(lawDocs),
     provisions: valuesOf(provisions),
+    glossary: valuesOf(glossary),
+    guide: valuesOf(guide),
+    tickets: valuesOf(tickets),
     images,
   };
 
   // The validator's two stages side by side: by itself it stops after the first that fails.
   const { data: bank, error } = bankSchema.safeParse(draft);
-  const collections = { topics, questions, lawDocs, provisions };
+  const collections = { topics, questions, lawDocs, provisions, glossary, guide, tickets };
   [...(error?.issues ?? []), ...findInconsistencies(draft)]
     .filter(fault => !isEcho(fault, isWhole))
     .forEach(fault => reportAtOrigin(fault, { folder, settings: settings.source, collections }));

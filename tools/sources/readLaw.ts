@@ -1,8 +1,7 @@
-import type * as z from 'zod';
 import type { LawDoc, Provision } from '../../src/domain/bank/schema';
-import type { Sourced } from './source';
+import { converted, type Sourced } from './source';
 import type { SourceFolder } from './sourceFolder';
-import { lawDocSource, listSource, provisionSource } from './sourceSchema';
+import { lawDocSource, provisionSource } from './sourceSchema';
 
 const DOCUMENTS = 'documents.yaml';
 
@@ -13,25 +12,16 @@ export interface Law {
   isWhole: boolean;
 }
 
-function readList<Item>(
-  folder: SourceFolder,
-  file: string,
-  noun: string,
-  schema: z.ZodType<Item>,
-): Sourced<Item>[] {
-  return folder.yaml(file)?.read(listSource)?.source.readEach(noun, schema) ?? [];
-}
-
 function readProvisions(folder: SourceFolder, lawDocId: string): Sourced<Provision>[] {
   return folder
     .list(`law/${lawDocId}`)
-    .flatMap(name => readList(folder, `law/${lawDocId}/${name}`, 'provision', provisionSource))
-    .map(({ value, source }) => ({ value: { ...value, lawDocId }, source }));
+    .flatMap(name => folder.items(`law/${lawDocId}/${name}`, 'provision', provisionSource))
+    .map(converted(({ related, ...fields }) => ({ ...fields, lawDocId, relatedIds: related })));
 }
 
 export function readLaw(folder: SourceFolder): Law {
   const earlierProblems = folder.problems.length;
-  const lawDocs = readList(folder, `law/${DOCUMENTS}`, 'document', lawDocSource);
+  const lawDocs = folder.items(`law/${DOCUMENTS}`, 'document', lawDocSource);
   const provisions = folder
     .list('law')
     .filter(name => name !== DOCUMENTS)

@@ -1,5 +1,5 @@
 import type * as z from 'zod';
-import type { Provision, Question, Topic } from '../../src/domain/bank/schema';
+import type { Provision, Question, Topic, Wording } from '../../src/domain/bank/schema';
 import type { Sourced } from './source';
 import type { SourceFolder } from './sourceFolder';
 import { questionSource, topicSource } from './sourceSchema';
@@ -11,20 +11,36 @@ export interface Topics {
   questions: Sourced<Question>[];
 }
 
+type QuestionSource = z.output<typeof questionSource>;
+
+function toWording({
+  text,
+  options,
+  fixedOrder,
+}: NonNullable<QuestionSource['examWording']>): Wording {
+  return {
+    text,
+    options: options.map(option => option.text),
+    correctIndex: options.findIndex(option => option.isRight),
+    fixedOrder,
+  };
+}
+
 function toQuestion(
-  { image, options, provision, ...fields }: z.output<typeof questionSource>,
+  { image, provision, examWording, terms, ...fields }: QuestionSource,
   number: number,
   topic: Topic,
   provisions: Provision[],
 ): Question {
   return {
     ...fields,
+    ...toWording(fields),
     categoryId: topic.categoryId,
     topicId: topic.id,
     number,
     imageUrl: image,
-    options: options.map(option => option.text),
-    correctIndex: options.findIndex(option => option.isRight),
+    examWording: examWording && toWording(examWording),
+    termIds: terms,
     provisionId: provision,
     lawRefId: provisions.find(({ id }) => id === provision)?.lawDocId ?? null,
   };

@@ -14,6 +14,13 @@ export interface Sourced<Value> {
   source: Source;
 }
 
+/** Turns a part into another that keeps its place. */
+export function converted<From, To>(
+  convert: (value: From) => To,
+): (part: Sourced<From>) => Sourced<To> {
+  return ({ value, source }) => ({ value: convert(value), source });
+}
+
 const KINDS: Record<string, string> = { string: 'text', array: 'a list', object: 'a set of keys' };
 
 /** Zod's own wording speaks of JavaScript's types. */
@@ -57,7 +64,7 @@ export class Source {
     const list = key ? fieldOf(this.value, key) : this.value;
     const listPath = key ? [...this.path, key] : this.path;
     return (Array.isArray(list) ? list : []).flatMap((item: unknown, index) => {
-      const subject = `${noun} ${JSON.stringify(fieldOf(item, 'id') || index + 1)}`;
+      const subject = `${noun} ${JSON.stringify(fieldOf(item, 'id') || fieldOf(item, 'number') || index + 1)}`;
       return new Source(this.file, item, [...listPath, index], subject).read(schema) ?? [];
     });
   }

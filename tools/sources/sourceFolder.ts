@@ -1,9 +1,11 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import type * as z from 'zod';
 import { messageOf } from '../../server/command';
 import { decodeUtf8 } from '../text';
 import { parseYaml } from './parseYaml';
-import { Source } from './source';
+import { Source, type Sourced } from './source';
+import { listSource } from './sourceSchema';
 
 /** 6 before 6.1 before 13, 20.9 before 20.11, and words after numbers. */
 function inNumericOrder(a: string, b: string): number {
@@ -39,6 +41,16 @@ export class SourceFolder {
       return undefined;
     }
     return parsed && new Source({ report, lineOf: parsed.lineOf }, parsed.value);
+  }
+
+  /** The sound items of a file that holds a list. */
+  items<Item>(name: string, noun: string, schema: z.ZodType<Item>): Sourced<Item>[] {
+    return this.yaml(name)?.read(listSource)?.source.readEach(noun, schema) ?? [];
+  }
+
+  /** Likewise, of a file that a bank may do without. */
+  optionalItems<Item>(name: string, noun: string, schema: z.ZodType<Item>): Sourced<Item>[] {
+    return existsSync(path.join(this.root, name)) ? this.items(name, noun, schema) : [];
   }
 
   private open<Result>(name: string, read: (location: string) => Result): Result | undefined {

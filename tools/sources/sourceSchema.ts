@@ -4,6 +4,7 @@ import * as z from 'zod';
 const text = z.string();
 const optionalText = text.nullable().default(null);
 const wholeNumber = text.regex(/^\d+$/, 'must be a whole number').transform(Number);
+const texts = z.array(text).default([]);
 const flag = z.stringbool('must be true or false').default(false);
 
 /** A list whose items are read one by one afterwards. */
@@ -19,6 +20,7 @@ export const settingsSource = z.strictObject({
   examTimeLimitSec: wholeNumber,
   categories: z.array(z.strictObject({ id: text, title: text })),
   about: optionalText,
+  examNote: optionalText,
 });
 
 export const topicSource = z.strictObject({
@@ -53,6 +55,13 @@ const optionsSource = z.array(optionSource).superRefine((options, context) => {
   });
 });
 
+const wordingSource = z.strictObject({
+  text,
+  options: optionsSource,
+  fixedOrder: flag,
+  imported: flag,
+});
+
 export const questionSource = z.strictObject({
   id: text,
   label: optionalText,
@@ -64,6 +73,10 @@ export const questionSource = z.strictObject({
   formerAnswer: optionalText,
   fixedOrder: flag,
   revision: wholeNumber.default(0),
+  examWording: wordingSource.nullable().default(null),
+  terms: texts,
+  imported: flag,
+  rewordedFrom: texts,
 });
 
 export const lawDocSource = z.strictObject({
@@ -75,6 +88,7 @@ export const lawDocSource = z.strictObject({
   officialUrl: optionalText,
   edition: optionalText,
   caveat: optionalText,
+  aliases: texts,
 });
 
 export const provisionSource = z.strictObject({
@@ -86,4 +100,21 @@ export const provisionSource = z.strictObject({
   mustRead: flag,
   caveat: optionalText,
   change: z.strictObject({ since: text, before: text, now: text }).nullable().default(null),
+  keywords: texts,
+  related: texts,
+});
+
+export const termSource = z.strictObject({
+  id: text,
+  term: text,
+  meaning: text,
+  provision: optionalText,
+});
+
+export const guideSectionSource = z.strictObject({ title: text, text, topic: optionalText });
+
+export const ticketSource = z.strictObject({
+  number: wholeNumber,
+  questions: z.array(text),
+  imported: flag,
 });

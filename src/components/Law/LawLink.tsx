@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { isWebLink, siteName } from '../../domain/link';
+import { isWebLink, siteName } from '../../domain/bank/link';
 import { useRuntime } from '../../hooks/runtime';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTexts } from '../../i18n/texts';

@@ -1,7 +1,7 @@
 // Zod's v3 edition, because Metro cannot shake the 450 KB that v4 would add to the app.
 import * as z from 'zod/v3';
-import { isWebLink } from '../link';
 import { BANK_LIMITS } from './limits';
+import { isWebLink } from './link';
 
 const { idLength, imageBytes, maxOptions, minOptions, questions, textLength } = BANK_LIMITS;
 
@@ -52,6 +52,18 @@ const topicSchema = z.object({
   extra: optional(z.boolean(), false),
 });
 
+const options = z
+  .array(text)
+  .min(minOptions, `are fewer than ${minOptions}`)
+  .max(maxOptions, `are more than ${maxOptions}`);
+
+const wordingSchema = z.object({
+  text,
+  options,
+  correctIndex: integer,
+  fixedOrder: optional(z.boolean(), false),
+});
+
 const questionSchema = z.object({
   id,
   categoryId: optional(id, null),
@@ -60,10 +72,7 @@ const questionSchema = z.object({
   label: optional(text, null),
   text,
   imageUrl: optional(text, null),
-  options: z
-    .array(text)
-    .min(minOptions, `are fewer than ${minOptions}`)
-    .max(maxOptions, `are more than ${maxOptions}`),
+  options,
   correctIndex: integer,
   explanation: text,
   lawRefId: optional(id, null),
@@ -71,6 +80,8 @@ const questionSchema = z.object({
   fixedOrder: optional(z.boolean(), false),
   formerAnswer: optional(text, null),
   revision: optional(integer.nonnegative(), 0),
+  examWording: optional(wordingSchema, null),
+  termIds: optional(z.array(id), []),
 });
 
 const lawDocSchema = z.object({
@@ -82,6 +93,7 @@ const lawDocSchema = z.object({
   officialUrl: optional(link, null),
   edition: optional(text, null),
   caveat: optional(text, null),
+  aliases: optional(z.array(text), []),
 });
 
 const lawChangeSchema = z.object({ since: isoDate, before: text, now: text });
@@ -96,7 +108,15 @@ const provisionSchema = z.object({
   mustRead: optional(z.boolean(), false),
   caveat: optional(text, null),
   change: optional(lawChangeSchema, null),
+  keywords: optional(z.array(text), []),
+  relatedIds: optional(z.array(id), []),
 });
+
+const termSchema = z.object({ id, term: text, meaning: text, provisionId: optional(id, null) });
+
+const guideSectionSchema = z.object({ title: text, text, topicId: optional(id, null) });
+
+const ticketSchema = z.object({ number: integer.positive(), questionIds: z.array(id) });
 
 /** What a bank file and its manifest both state. */
 export const headerSchema = z.object({
@@ -112,11 +132,15 @@ export const bankSchema = headerSchema.extend({
   format: optional(integer.positive(), 1),
   about: optional(text, null),
   lawAsOf: optional(isoDate, null),
+  examNote: optional(text, null),
   categories: z.array(categorySchema).min(1, 'are missing'),
   topics: z.array(topicSchema),
   questions: z.array(questionSchema).max(questions, `are more than ${questions}`),
   lawDocs: z.array(lawDocSchema),
   provisions: optional(z.array(provisionSchema), []),
+  glossary: optional(z.array(termSchema), []),
+  guide: optional(z.array(guideSectionSchema), []),
+  tickets: optional(z.array(ticketSchema), []),
   images: optional(z.record(z.string(), image), {}),
 });
 
@@ -134,6 +158,11 @@ export type BankManifest = z.output<typeof manifestSchema>;
 export type Category = z.output<typeof categorySchema>;
 export type Topic = z.output<typeof topicSchema>;
 export type Question = z.output<typeof questionSchema>;
+/** One way to ask a question. A question is itself its first wording. */
+export type Wording = z.output<typeof wordingSchema>;
 export type LawDoc = z.output<typeof lawDocSchema>;
 export type LawChange = z.output<typeof lawChangeSchema>;
 export type Provision = z.output<typeof provisionSchema>;
+export type Term = z.output<typeof termSchema>;
+export type GuideSection = z.output<typeof guideSectionSchema>;
+export type Ticket = z.output<typeof ticketSchema>;
