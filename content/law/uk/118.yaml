@@ -9,3 +9,9 @@
     • арест до шести месяцев.
     Если виновный ненадлежаще исполнял профессиональные обязанности, наказание строже — вплоть до года лишения свободы.
   url: https://www.consultant.ru/document/cons_doc_LAW_10699/2571bfa1719275becf1af077807e8d4748f14340/
+  keywords:
+    [случайно ранил, случайный выстрел, нечаянно, неосторожное обращение, ранение на охоте,
+    попал в прохожего]
+  related:
+    [uk-125-leaving-in-danger, uk-109-negligent-death, gk-2-1079-increased-danger,
+    mpr-477-72-2-unclear-target, fz-150-24-bystanders]

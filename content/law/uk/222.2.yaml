@@ -7,3 +7,5 @@
     • за незаконный сбыт — от семи до десяти лет лишения свободы.
     К лишению свободы могут добавить штраф.
   url: https://www.consultant.ru/document/cons_doc_LAW_10699/0997a7e8a3f8ce6dd9352cfaa260345c2456a1a4/
+  keywords: [крупный калибр, большой калибр, крупнокалиберные боеприпасы, срок за крупный калибр]
+  related: [uk-222-illegal-possession, uk-222-illegal-sale]

@@ -10,3 +10,6 @@
     закон «Об оружии» (ст. 24) разрешает гражданину применять оружие лишь при необходимой обороне
     или крайней необходимости.
   url: https://www.consultant.ru/document/cons_doc_LAW_10699/08a99560e0cb50a29452e4d0c7d31922cb9abd3d/
+  keywords: [задержать, поймать вора, грабитель, погоня, догнать, гражданское задержание]
+  related:
+    [fz-150-24-grounds, plenum-19-attack-over, uk-114-excessive-harm, uk-108-excessive-killing]
