@@ -26,6 +26,7 @@ questions:
         - right: >-
             От опасности, источником которой стало поведение другого лица (нападение, угроза
             немедленного насилия)
+    terms: [necessary-defence, extreme-necessity]
 
   - id: defence-of-another
     label: '1.8'
@@ -52,6 +53,7 @@ questions:
         - wrong: >-
             Признаётся крайней необходимостью при угрозе жизни этого лица, а необходимой обороной не
             признаётся, даже если защита соразмерна
+    terms: [necessary-defence, extreme-necessity]
 
   - id: defence-harm-to-bystanders
     label: '1.9'
@@ -81,6 +83,7 @@ questions:
         - wrong: >-
             Не вправе причинить вред ни посягающему, ни третьим лицам, если только нападение не
             является групповым или вооружённым
+    terms: [third-parties, necessary-defence]
 
   - id: defence-lesser-harm-rule
     label: '1.11'
@@ -108,6 +111,7 @@ questions:
         - right: >-
             Не распространяется на действия в состоянии необходимой обороны, но распространяется на
             действия в состоянии крайней необходимости
+    terms: [extreme-necessity, necessary-defence]
 
   - id: defence-chance-to-escape
     label: '1.51'
@@ -138,3 +142,4 @@ questions:
         - wrong: >-
             Не применяются к этому лицу, даже если посягательство было сопряжено с насилием, опасным
             для жизни
+    terms: [necessary-defence]

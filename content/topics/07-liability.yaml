@@ -27,6 +27,7 @@ questions:
         - right: >-
             Подлежит возмещению, однако кто и в каком объёме его возместит, зависит от решения суда,
             учитывающего обстоятельства дела
+    terms: [extreme-necessity]
 
   - id: liability-careless-storage
     label: '1.12'
@@ -76,6 +77,7 @@ questions:
         - wrong: >-
             Одновременно административным правонарушением и преступлением, за которые назначают
             штраф и ограничение свободы
+    terms: [carrying]
 
   - id: liability-defence-damages
     label: '1.22'
@@ -102,6 +104,7 @@ questions:
         - right: >-
             Не возмещается оборонявшимся, даже если сумма вреда превышает минимальный размер оплаты
             труда
+    terms: [necessary-defence, excessive-defence]
 
   - id: liability-range-rules
     label: '1.27'
@@ -159,6 +162,7 @@ questions:
         - wrong: >-
             Наступает за тяжкий вред, даже если он причинён по неосторожности, а также за умышленный
             вред средней тяжести
+    terms: [excessive-defence]
 
   - id: liability-leaving-in-danger
     label: '1.30'
@@ -212,6 +216,7 @@ questions:
         - wrong: Ответственность по уголовному законодательству в виде обязательных работ или штрафа
         - wrong: >-
             Ответственность по гражданскому законодательству в виде пени за просрочку или штрафа
+    terms: [permit]
 
   - id: liability-shooting-in-settlement
     label: '1.32'

@@ -24,6 +24,7 @@ questions:
         - wrong: >-
             Быстрым движением цевья назад и, после остановки в заднем положении, плавным замедленным
             движением вперёд
+    terms: [stoppage]
 
   - id: handling-finger-position
     label: '2.8'
@@ -72,6 +73,7 @@ questions:
         - wrong: >-
             Убрать палец со спускового крючка и не ставить оружие на предохранитель, пока ствол
             направлен безопасно
+    terms: [chambering]
 
   - id: handling-chambering-muzzle
     label: '2.10'
@@ -98,6 +100,7 @@ questions:
         - wrong: >-
             Контролировал положение пальца вне спусковой скобы, а направление ствола — с того
             момента, когда затвор закрылся
+    terms: [chambering]
 
   - id: handling-line-of-fire
     label: '2.11'
@@ -261,6 +264,7 @@ questions:
         - wrong: >-
             Выстрел происходит в течение 30 секунд, поскольку предохранитель лишь ослабляет удар по
             ударнику
+    terms: [chambering]
 
   - id: handling-loss-prevention
     label: '2.32'

@@ -28,6 +28,7 @@ questions:
         - wrong: >-
             Имеет только охотничий билет без разрешения на гражданское огнестрельное длинноствольное
             оружие, но охотится вместе с передающим
+    terms: [powder-and-primers, permit]
 
   - id: reloading-purchase-document
     label: '1.79'
@@ -57,6 +58,7 @@ questions:
         - wrong: >-
             Право хранить и носить по службе боевое огнестрельное оружие, представив удостоверение
             офицера
+    terms: [powder-and-primers, ooop]
 
   - id: reloading-components-not-for-sale
     label: '1.80'
@@ -84,6 +86,7 @@ questions:
         - wrong: >-
             На их упаковке указана масса более 100 граммов, хотя и приведены правила безопасного
             использования
+    terms: [reloading]
 
   - id: reloading-damaged-case
     label: '2.33'
@@ -109,6 +112,7 @@ questions:
         - right: >-
             Выбраковывается и при трещине, и при раздутии, даже если её форма поддаётся
             восстановлению
+    terms: [case-neck]
 
   - id: reloading-excess-powder
     label: '2.34'
@@ -131,6 +135,7 @@ questions:
             Возросшее давление пороховых газов способно унести снаряд за пределы безопасной зоны
         - wrong: >-
             Возросшее давление пороховых газов способно ухудшить кучность и увести снаряд от цели
+    terms: [grouping]
 
   - id: reloading-high-primer
     label: '2.35'
@@ -152,6 +157,7 @@ questions:
         - right: Неполного закрывания затвора, когда такой патрон досылается в патронник оружия
         - wrong: Осечки, когда при спуске курка боёк не достаёт до капсюля такого патрона
         - wrong: Самопроизвольного разрыва гильзы, когда такой патрон хранится в упаковке
+    terms: [misfire, chambering]
 
   - id: reloading-deep-primer
     label: '2.36'
@@ -178,6 +184,7 @@ questions:
         - wrong: >-
             Разрушение ствола при выстреле (разрыв) из-за слишком близкого расположения капсюля к
             пороху
+    terms: [misfire]
 
   - id: reloading-untrimmed-cases
     label: '2.37'
@@ -203,6 +210,7 @@ questions:
             На точности стрельбы: пули будут отклоняться от точки прицеливания сильнее обычного
         - wrong: >-
             На надёжности срабатывания капсюлей: осечки будут происходить чаще обычного
+    terms: [case-trimming, misfire]
 
   - id: reloading-striking-primer
     label: '2.38'
@@ -254,6 +262,7 @@ questions:
         - right: >-
             Кучность стрельбы снизится, а надёжность воспламенения порохового заряда останется
             прежней
+    terms: [case-neck, grouping]
 
   - id: reloading-heavy-crimp
     label: '2.40'
@@ -282,6 +291,7 @@ questions:
         - right: >-
             Может помешать досыланию патрона в патронник, но не может удержать пулю в гильзе при
             выстреле
+    terms: [crimp, case-neck]
 
   - id: reloading-light-crimp
     label: '2.41'
@@ -307,6 +317,7 @@ questions:
         - wrong: >-
             Не может стать ни причиной застревания патрона на пути в патронник, ни причиной
             детонации капсюля
+    terms: [crimp, case-neck]
 
   - id: reloading-bench-components
     label: '2.42'
@@ -333,3 +344,4 @@ questions:
         - wrong: >-
             Размещаются на рабочем столе в любом порядке: на время работы должны быть убраны лишь
             источники огня
+    terms: [powder-and-primers]
