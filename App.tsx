@@ -1,15 +1,15 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { CrashBoundary } from './src/components/CrashBoundary';
+import { CrashBoundary } from './src/components/layout/CrashBoundary';
 import { createQueryClient } from './src/hooks/queries/cache';
 import { RuntimeContext } from './src/hooks/runtime';
 import { useI18n } from './src/hooks/useI18n';
 import { useLaunch } from './src/hooks/useLaunch';
 import { TextsProvider } from './src/i18n/texts';
 import { Navigation } from './src/navigation/Navigation';
+import type { Services } from './src/platform/services';
 import { LaunchScreen } from './src/screens/LaunchScreen';
-import type { Services } from './src/services/services';
 import { createSettingsStore } from './src/store/settings';
 import { SystemTheme } from './src/theme/theme';
 

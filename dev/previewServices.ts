@@ -1,8 +1,8 @@
 import { Linking } from 'react-native';
 import { version as appVersion } from '../package.json';
-import type { BankApi } from '../src/services/bankApi';
-import { createHttpBankApi } from '../src/services/httpBankApi';
-import type { Services } from '../src/services/services';
+import type { BankApi } from '../src/platform/bankApi';
+import { createHttpBankApi } from '../src/platform/httpBankApi';
+import type { Services } from '../src/platform/services';
 import { chooseBank } from './banks/chooseBank';
 import { openBrowserDatabase } from './standIns/browserDatabase';
 import { createBrowserStorage } from './standIns/browserStorage';

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../src/services/services';
+import type { KeyValueStorage } from '../../src/platform/services';
 
 export function createBrowserStorage(name: string): KeyValueStorage {
   return {

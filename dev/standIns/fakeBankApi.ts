@@ -1,6 +1,6 @@
 import { headerSchema, type BankFile } from '../../src/domain/bank/schema';
-import type { BankApi } from '../../src/services/bankApi';
-import { createHttpBankApi } from '../../src/services/httpBankApi';
+import type { BankApi } from '../../src/platform/bankApi';
+import { createHttpBankApi } from '../../src/platform/httpBankApi';
 import { nextVersionOf } from '../banks/nextVersion';
 import { readFile } from './fetchDownload';
 

@@ -1,4 +1,4 @@
-import type { Download, DownloadedFile } from '../../src/services/bankApi';
+import type { Download, DownloadedFile } from '../../src/platform/bankApi';
 
 export async function readFile(file: Blob): Promise<DownloadedFile> {
   const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', await file.arrayBuffer()));

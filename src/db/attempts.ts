@@ -1,6 +1,6 @@
-import type { Answer, Attempt } from '../domain/attempt';
-import type { QuizRequest } from '../domain/quizRequest';
-import type { AnsweredQuestion } from '../domain/result';
+import type { Answer, Attempt } from '../domain/quiz/attempt';
+import type { QuizRequest } from '../domain/quiz/quizRequest';
+import type { AnsweredQuestion } from '../domain/quiz/result';
 import type { Database, Statement } from './database';
 import {
   REFERENCE_COLUMNS,

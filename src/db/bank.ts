@@ -1,5 +1,5 @@
+import type { TopicSummary } from '../domain/bank/question';
 import type { Bank, BankHeader, Category } from '../domain/bank/schema';
-import type { TopicSummary } from '../domain/question';
 import type { Database } from './database';
 import type { Row } from './sql';
 

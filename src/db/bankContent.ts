@@ -1,5 +1,5 @@
 import type { Bank } from '../domain/bank/schema';
-import { searchTextOf } from '../domain/search';
+import { searchTextOf } from '../domain/search/questionSearch';
 import type { Instant } from '../domain/time';
 import type { Statement } from './database';
 import { putRows } from './sql';

@@ -1,4 +1,4 @@
-import type { ListedQuestion } from '../domain/question';
+import type { ListedQuestion } from '../domain/bank/question';
 import type { Instant } from '../domain/time';
 import type { Database, Statement } from './database';
 import { IS_OFFERED, LISTED_COLUMNS } from './questions';

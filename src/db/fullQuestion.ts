@@ -1,4 +1,4 @@
-import type { FullQuestion } from '../domain/question';
+import type { FullQuestion } from '../domain/bank/question';
 import type { Database } from './database';
 import {
   REFERENCE_COLUMNS,

@@ -1,6 +1,6 @@
 import type { LawChange, LawDoc, Provision, Question } from '../domain/bank/schema';
-import type { LawLibrary } from '../domain/law';
-import type { Progress } from '../domain/progress';
+import type { LawLibrary } from '../domain/law/law';
+import type { Progress } from '../domain/progress/progress';
 import type { Instant } from '../domain/time';
 import type { Database, Statement } from './database';
 import { PROGRESS_JOIN, toProgress, type ProgressRow } from './progress';

@@ -1,4 +1,4 @@
-import { shortTitleOf, type LawReference } from '../domain/law';
+import { shortTitleOf, type LawReference } from '../domain/law/law';
 import type { Database } from './database';
 
 export const REFERENCE_COLUMNS = `d.id AS docId, d.title AS docTitle, d.shortTitle AS docShortTitle,

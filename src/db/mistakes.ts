@@ -1,5 +1,5 @@
-import type { Mistake } from '../domain/mistakes';
-import { recheckCutoff } from '../domain/progress';
+import type { Mistake } from '../domain/progress/mistakes';
+import { recheckCutoff } from '../domain/progress/progress';
 import type { Instant } from '../domain/time';
 import type { Database, Statement } from './database';
 import { IS_OFFERED } from './questions';

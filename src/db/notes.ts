@@ -1,4 +1,4 @@
-import { isBlank } from '../domain/note';
+import { isBlank } from '../domain/progress/note';
 import type { Instant } from '../domain/time';
 import type { Database, Statement } from './database';
 import { putRows } from './sql';

@@ -1,5 +1,5 @@
-import { UNSEEN, type Progress } from '../domain/progress';
-import type { Stage } from '../domain/question';
+import type { Stage } from '../domain/bank/question';
+import { UNSEEN, type Progress } from '../domain/progress/progress';
 import { readTopics } from './bank';
 import type { Database, Statement } from './database';
 import { IS_OFFERED } from './questions';

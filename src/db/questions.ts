@@ -1,5 +1,5 @@
+import type { SearchableQuestion } from '../domain/bank/question';
 import type { Question } from '../domain/bank/schema';
-import type { SearchableQuestion } from '../domain/question';
 import type { Database } from './database';
 import { queryIds, type Row } from './sql';
 

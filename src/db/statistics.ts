@@ -1,4 +1,4 @@
-import type { ExamScore, Statistics, TopicAccuracy } from '../domain/statistics';
+import type { ExamScore, Statistics, TopicAccuracy } from '../domain/progress/statistics';
 import type { Instant } from '../domain/time';
 import { IS_TOPIC_OFFERED } from './bank';
 import type { Database } from './database';

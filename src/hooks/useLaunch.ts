@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { NewerDatabaseError } from '../db/open';
-import type { Services } from '../services/services';
+import type { Services } from '../platform/services';
 import { launchRuntime, type Runtime } from '../store/runtime';
 import type { SettingsStore } from '../store/settings';
 

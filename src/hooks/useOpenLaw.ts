@@ -1,5 +1,5 @@
-import type { LawReference } from '../domain/law';
-import { useStack } from '../navigation/routes';
+import type { LawReference } from '../domain/law/law';
+import { useStack } from './routes';
 
 /** Opens the screen of a reference's provision, or of its document when it names none. */
 export function useOpenLaw(): (law: LawReference) => void {

@@ -2,12 +2,12 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { OverlayHost } from '../components/Overlay/OverlayHost';
 import { catchUp } from '../hooks/queries/cache';
 import { useRuntime } from '../hooks/runtime';
-import { useAppEvents } from '../hooks/useAppEvents';
 import { useTheme } from '../theme/theme';
+import { OverlayHost } from './OverlayHost';
 import { RootStack } from './RootStack';
+import { useAppEvents } from './useAppEvents';
 
 export function Navigation(): ReactElement {
   const { overlay } = useRuntime();

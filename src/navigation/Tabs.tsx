@@ -1,10 +1,10 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { TabBar } from '../components/TabBar';
-import { HomeScreen } from '../screens/HomeScreen';
-import { QuestionListScreen } from '../screens/QuestionListScreen';
-import { StatisticsScreen } from '../screens/StatisticsScreen';
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '../hooks/routes';
+import { HomeScreen } from '../screens/Home/HomeScreen';
+import { QuestionListScreen } from '../screens/QuestionList/QuestionListScreen';
+import { StatisticsScreen } from '../screens/Statistics/StatisticsScreen';
+import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { CategoryList } from '../components/CategoryList';
-import { Heading } from '../components/Heading';
-import { Logo } from '../components/Logo';
-import { Notice } from '../components/Notice';
-import { Frame } from '../components/Screen/Frame';
-import { Scroll } from '../components/Screen/Scroll';
-import { Text } from '../components/Text';
+import { Frame } from '../components/layout/Frame';
+import { Scroll } from '../components/layout/Scroll';
+import { CategoryList } from '../components/study/CategoryList';
+import { Heading } from '../components/ui/Heading';
+import { Logo } from '../components/ui/Logo';
+import { Notice } from '../components/ui/Notice';
+import { Text } from '../components/ui/Text';
 import { useCategoryId } from '../hooks/runtime';
 import { useTexts } from '../i18n/texts';
 

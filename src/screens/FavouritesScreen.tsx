@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { EmptyState } from '../components/EmptyState';
-import { Loaded } from '../components/Loaded';
-import { QuestionList } from '../components/QuestionList';
-import { Screen } from '../components/Screen';
-import { StartFooter } from '../components/StartFooter';
+import { Loaded } from '../components/layout/Loaded';
+import { Screen } from '../components/layout/Screen';
+import { QuestionList } from '../components/question/QuestionList';
+import { StartFooter } from '../components/study/StartFooter';
+import { EmptyState } from '../components/ui/EmptyState';
 import { useFavourites } from '../hooks/queries/marks';
-import { useStartQuiz } from '../hooks/quiz/useStartQuiz';
+import { useStartQuiz } from '../hooks/useStartQuiz';
 import { useTexts } from '../i18n/texts';
 
 export function FavouritesScreen(): ReactElement {

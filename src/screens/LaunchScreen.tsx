@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Failure } from '../components/Failure';
-import { Spinner } from '../components/Loaded/Spinner';
-import { Logo } from '../components/Logo';
-import { ProgressBar } from '../components/ProgressBar';
-import { Frame } from '../components/Screen/Frame';
-import { Scroll } from '../components/Screen/Scroll';
-import { Text } from '../components/Text';
+import { Failure } from '../components/layout/Failure';
+import { Frame } from '../components/layout/Frame';
+import { Scroll } from '../components/layout/Scroll';
+import { Logo } from '../components/ui/Logo';
+import { ProgressBar } from '../components/ui/ProgressBar';
+import { Spinner } from '../components/ui/Spinner';
+import { Text } from '../components/ui/Text';
 import type { Launch } from '../hooks/useLaunch';
 import { useTexts } from '../i18n/texts';
 import { layout } from '../theme/layout';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { DocumentText } from '../components/Law/DocumentText';
-import { ProvisionList } from '../components/Law/ProvisionList';
-import { Loaded } from '../components/Loaded';
-import { Notice } from '../components/Notice';
-import { Screen } from '../components/Screen';
+import { DocumentText } from '../components/law/DocumentText';
+import { ProvisionList } from '../components/law/ProvisionList';
+import { Loaded } from '../components/layout/Loaded';
+import { Screen } from '../components/layout/Screen';
+import { Notice } from '../components/ui/Notice';
 import { useLawLibrary } from '../hooks/queries/law';
+import type { ScreenProps } from '../hooks/routes';
 import { useTexts } from '../i18n/texts';
-import type { ScreenProps } from '../navigation/routes';
 
 export function LawDocumentScreen({ route }: ScreenProps<'LawDocument'>): ReactElement {
   const { t } = useTexts();

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
-import { Button } from '../components/Button';
-import { Heading } from '../components/Heading';
-import { ProvisionText } from '../components/Law/ProvisionText';
-import { LinkCard } from '../components/LinkCard';
-import { Loaded } from '../components/Loaded';
-import { Screen } from '../components/Screen';
-import { Footer } from '../components/Screen/Bar';
-import { List } from '../components/Screen/List';
-import { ProgressMark } from '../components/Streak/ProgressMark';
-import { Text } from '../components/Text';
-import { headingOf, type ProvisionInDoc } from '../domain/law';
-import { trainingOver } from '../domain/quizRequest';
+import { ProvisionText } from '../components/law/ProvisionText';
+import { Footer } from '../components/layout/Bar';
+import { List } from '../components/layout/List';
+import { Loaded } from '../components/layout/Loaded';
+import { Screen } from '../components/layout/Screen';
+import { ProgressMark } from '../components/question/ProgressMark';
+import { Button } from '../components/ui/Button';
+import { Heading } from '../components/ui/Heading';
+import { LinkCard } from '../components/ui/LinkCard';
+import { Text } from '../components/ui/Text';
+import { headingOf, type ProvisionInDoc } from '../domain/law/law';
+import { trainingOver } from '../domain/quiz/quizRequest';
 import { useLawLibrary, useProvisionQuestions } from '../hooks/queries/law';
-import { useStartQuiz } from '../hooks/quiz/useStartQuiz';
+import { useStack, type ScreenProps } from '../hooks/routes';
+import { useStartQuiz } from '../hooks/useStartQuiz';
 import { useTexts } from '../i18n/texts';
-import { useStack, type ScreenProps } from '../navigation/routes';
 
 function ProvisionWithQuestions({ provision }: { provision: ProvisionInDoc }): ReactElement {
   const { t } = useTexts();

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { Loaded } from '../components/Loaded';
-import { MarkButtons } from '../components/Marks/MarkButtons';
-import { SolvedQuestion } from '../components/Question/SolvedQuestion';
-import { Screen } from '../components/Screen';
-import { labelOf } from '../domain/question';
+import { Loaded } from '../components/layout/Loaded';
+import { Screen } from '../components/layout/Screen';
+import { MarkButtons } from '../components/question/MarkButtons';
+import { SolvedQuestion } from '../components/question/SolvedQuestion';
+import { labelOf } from '../domain/bank/question';
 import { useQuestion } from '../hooks/queries/questions';
+import type { ScreenProps } from '../hooks/routes';
 import { useTexts } from '../i18n/texts';
-import type { ScreenProps } from '../navigation/routes';
 
 export function QuestionDetailScreen({ route }: ScreenProps<'QuestionDetail'>): ReactElement {
   const { t } = useTexts();

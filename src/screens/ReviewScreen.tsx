@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { Button } from '../components/Button';
-import { Loaded } from '../components/Loaded';
-import { MarkButtons } from '../components/Marks/MarkButtons';
-import { SolvedQuestion } from '../components/Question/SolvedQuestion';
-import { Screen } from '../components/Screen';
-import { Footer } from '../components/Screen/Bar';
-import { questionsToReview } from '../domain/result';
+import { Footer } from '../components/layout/Bar';
+import { Loaded } from '../components/layout/Loaded';
+import { Screen } from '../components/layout/Screen';
+import { MarkButtons } from '../components/question/MarkButtons';
+import { SolvedQuestion } from '../components/question/SolvedQuestion';
+import { Button } from '../components/ui/Button';
+import { questionsToReview } from '../domain/quiz/result';
 import { useQuestion } from '../hooks/queries/questions';
 import { useResult } from '../hooks/queries/result';
+import type { ScreenProps } from '../hooks/routes';
 import { useTexts } from '../i18n/texts';
-import type { ScreenProps } from '../navigation/routes';
 
 export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): ReactElement {
   const { t } = useTexts();

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { Loaded } from '../components/Loaded';
-import { Screen } from '../components/Screen';
-import { Scroll } from '../components/Screen/Scroll';
-import { StartFooter } from '../components/StartFooter';
-import { TopicPicker } from '../components/TopicPicker';
-import { countQuestions, type TopicSummary } from '../domain/question';
+import { Loaded } from '../components/layout/Loaded';
+import { Screen } from '../components/layout/Screen';
+import { Scroll } from '../components/layout/Scroll';
+import { StartFooter } from '../components/study/StartFooter';
+import { TopicPicker } from '../components/study/TopicPicker';
+import { countQuestions, type TopicSummary } from '../domain/bank/question';
 import { useTopics } from '../hooks/queries/topics';
-import { useStartQuiz } from '../hooks/quiz/useStartQuiz';
+import { useStartQuiz } from '../hooks/useStartQuiz';
 import { useTexts } from '../i18n/texts';
 
 export function TopicsScreen(): ReactElement {

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { LinkCard } from '../components/LinkCard';
-import { Loaded } from '../components/Loaded';
-import { ProgressBar } from '../components/ProgressBar';
-import { Screen } from '../components/Screen';
-import { List } from '../components/Screen/List';
-import { Tag } from '../components/Tag';
-import { Text } from '../components/Text';
-import type { Stage } from '../domain/question';
+import { List } from '../components/layout/List';
+import { Loaded } from '../components/layout/Loaded';
+import { Screen } from '../components/layout/Screen';
+import { LinkCard } from '../components/ui/LinkCard';
+import { ProgressBar } from '../components/ui/ProgressBar';
+import { Tag } from '../components/ui/Tag';
+import { Text } from '../components/ui/Text';
+import type { Stage } from '../domain/bank/question';
 import { useStages } from '../hooks/queries/topics';
-import { useStartQuiz } from '../hooks/quiz/useStartQuiz';
+import { useStartQuiz } from '../hooks/useStartQuiz';
 import { useTexts } from '../i18n/texts';
 
 export function TrainingScreen(): ReactElement {

@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 import { putAttempt, putPlan, readAttemptInProgress } from '../db/attempts';
 import type { Database } from '../db/database';
+import type { FullQuestion } from '../domain/bank/question';
+import type { BankHeader, Question } from '../domain/bank/schema';
 import {
   endAttempt,
   isWorthResuming,
@@ -9,17 +11,15 @@ import {
   toNextBlank,
   withPick,
   type Attempt,
-} from '../domain/attempt';
-import type { BankHeader, Question } from '../domain/bank/schema';
-import type { FullQuestion } from '../domain/question';
-import type { QuizRequest } from '../domain/quizRequest';
+} from '../domain/quiz/attempt';
+import type { QuizRequest } from '../domain/quiz/quizRequest';
+import { advance, type Stopwatch } from '../domain/quiz/stopwatch';
 import { drawSeed } from '../domain/random';
-import { advance, type Stopwatch } from '../domain/stopwatch';
 import { toInstant, type Instant } from '../domain/time';
-import { prepareAttemptWrite } from '../services/attemptWrite';
-import { drawQuestions } from '../services/drawQuestions';
-import { createQuestionReader } from '../services/questionReader';
-import type { Services } from '../services/services';
+import type { Services } from '../platform/services';
+import { prepareAttemptWrite } from '../services/quiz/attemptWrite';
+import { drawQuestions } from '../services/quiz/drawQuestions';
+import { createQuestionReader } from '../services/quiz/questionReader';
 
 /** Leaves room for a late tick, so that a kill costs the clock no more than five seconds. */
 const SAVE_CLOCK_AFTER_MS = 3_500;

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Instant } from '../domain/time';
-import type { KeyValueStorage } from '../services/services';
+import type { KeyValueStorage } from '../platform/services';
 
 /** Each is stored as plain text under its own name, and is null until it has been set. */
 interface Settings {

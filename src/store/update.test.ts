@@ -5,7 +5,7 @@ import { fetchDownload } from '../../dev/standIns/fetchDownload';
 import { edited, smallBank } from '../../test/support/banks';
 import { Phone } from '../../test/support/phone';
 import { dumpTables } from '../../test/support/tables';
-import { createHttpBankApi } from '../services/httpBankApi';
+import { createHttpBankApi } from '../platform/httpBankApi';
 
 const next = edited(smallBank(), { s1: null });
 const PORTAL = '<html>Sign in to our Wi-Fi</html>';

@@ -2,9 +2,9 @@ import { createStore, type StoreApi } from 'zustand';
 import type { InstalledBank } from '../db/bank';
 import type { Database } from '../db/database';
 import { toInstant } from '../domain/time';
-import { fetchUpdate, type FetchedUpdate } from '../services/fetchUpdate';
-import { installBank, type InstallReport } from '../services/installBank';
-import type { Services } from '../services/services';
+import type { Services } from '../platform/services';
+import { fetchUpdate, type FetchedUpdate } from '../services/bank/fetchUpdate';
+import { installBank, type InstallReport } from '../services/bank/installBank';
 import type { QuizStore } from './quiz';
 import type { SettingsStore } from './settings';
 

@@ -1,8 +1,8 @@
 import { putAnswers, putAttempt, putPlan } from '../../src/db/attempts';
 import { putProgress } from '../../src/db/progress';
 import { putRows } from '../../src/db/sql';
-import { endAttempt, openAttempt, withPick } from '../../src/domain/attempt';
-import { UNSEEN } from '../../src/domain/progress';
+import { UNSEEN } from '../../src/domain/progress/progress';
+import { endAttempt, openAttempt, withPick } from '../../src/domain/quiz/attempt';
 import { shuffled } from '../../src/domain/random';
 import { toInstant } from '../../src/domain/time';
 import { HOUR } from './time';

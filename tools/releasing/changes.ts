@@ -6,7 +6,7 @@ import {
   type Change,
 } from '../../src/domain/bank/diff';
 import type { Bank, Provision, Question } from '../../src/domain/bank/schema';
-import { rightTextOf } from '../../src/domain/question';
+import { rightTextOf } from '../../src/domain/bank/question';
 import { outline, section } from '../text';
 
 const EXAM_RULES = ['examQuestionCount', 'examMaxErrors', 'examTimeLimitSec'] as const;

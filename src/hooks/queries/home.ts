@@ -5,8 +5,8 @@ import { readAttemptInProgress } from '../../db/attempts';
 import { countFavourites } from '../../db/favourites';
 import { countMistakes, readDueRechecks, type MistakeCounts } from '../../db/mistakes';
 import { readStages } from '../../db/progress';
-import type { Attempt } from '../../domain/attempt';
-import type { Stage } from '../../domain/question';
+import type { Stage } from '../../domain/bank/question';
+import type { Attempt } from '../../domain/quiz/attempt';
 import { useRead } from './cache';
 
 const RECHECK_POLL_MS = 60_000;

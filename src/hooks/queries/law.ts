@@ -9,7 +9,7 @@ import {
 } from '../../db/law';
 import { countMistakesBy } from '../../db/mistakes';
 import type { Provision, Question } from '../../domain/bank/schema';
-import type { LawLibrary } from '../../domain/law';
+import type { LawLibrary } from '../../domain/law/law';
 import { useRead, useWrite } from './cache';
 
 export function useLawLibrary(): UseQueryResult<LawLibrary> {

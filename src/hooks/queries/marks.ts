@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { readFavourites, readStarredIds, setStar } from '../../db/favourites';
 import { readNotes, saveNote } from '../../db/notes';
-import type { ListedQuestion } from '../../domain/question';
+import type { ListedQuestion } from '../../domain/bank/question';
 import { useRead, useWrite } from './cache';
 
 export interface Marks {

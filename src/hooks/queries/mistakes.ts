@@ -3,8 +3,8 @@ import { useCallback, useEffect, useState } from 'react';
 import { readTopics } from '../../db/bank';
 import { readReferences } from '../../db/lawReferences';
 import { readMistakes, removeMistake, resetMistakes, restoreMistake } from '../../db/mistakes';
-import type { Mistake, MistakeBook } from '../../domain/mistakes';
-import { useStack } from '../../navigation/routes';
+import type { Mistake, MistakeBook } from '../../domain/progress/mistakes';
+import { useStack } from '../routes';
 import { useRead, useWrite } from './cache';
 
 const NONE: Mistake[] = [];

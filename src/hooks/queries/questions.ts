@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { readTopics } from '../../db/bank';
 import { readFullQuestion } from '../../db/fullQuestion';
 import { readArchive, readQuestionList } from '../../db/questions';
-import type { FullQuestion, SearchableQuestion, TopicSummary } from '../../domain/question';
+import type { FullQuestion, SearchableQuestion, TopicSummary } from '../../domain/bank/question';
 import { useRead } from './cache';
 
 export interface Catalogue {

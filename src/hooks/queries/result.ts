@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { readAnsweredQuestions, readAttempt } from '../../db/attempts';
 import { countMistakes, readMistakesAmong } from '../../db/mistakes';
-import type { AttemptResult } from '../../domain/result';
+import type { AttemptResult } from '../../domain/quiz/result';
 import { useRead } from './cache';
 
 export function useResult(attemptId: string): UseQueryResult<AttemptResult> {

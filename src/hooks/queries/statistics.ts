@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { deleteEndedAttempts } from '../../db/attempts';
 import { readStatistics } from '../../db/statistics';
-import { rangeStart, type Range, type Statistics } from '../../domain/statistics';
+import { rangeStart, type Range, type Statistics } from '../../domain/progress/statistics';
 import { useRead, useWrite } from './cache';
 
 export function useStatistics(range: Range): UseQueryResult<Statistics> {

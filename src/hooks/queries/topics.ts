@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { readTopics } from '../../db/bank';
 import { readStages } from '../../db/progress';
-import type { Stage, TopicSummary } from '../../domain/question';
+import type { Stage, TopicSummary } from '../../domain/bank/question';
 import { useRead } from './cache';
 
 export function useTopics(): UseQueryResult<TopicSummary[]> {

@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { isWebLink, siteName } from '../../domain/bank/link';
+import { useRuntime } from '../../hooks/runtime';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTexts } from '../../i18n/texts';
+import { layout } from '../../theme/layout';
+import { size } from '../../theme/tokens';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface Props {
+  url: string;
+  isOfficial?: boolean;
+}
+
+function Unopened({ url }: { url: string }): ReactNode {
+  const { t } = useTexts();
+  useAnnouncement(t('law.openFailed'));
+  return (
+    <View role="alert" style={layout.lines}>
+      <Text variant="caption" color="danger">
+        {t('law.openFailed')}
+      </Text>
+      <Text selectable variant="small">
+        {url}
+      </Text>
+    </View>
+  );
+}
+
+/** Every link out of the app. It opens in the system's browser. */
+export function LawLink({ url, isOfficial = false }: Props): ReactNode {
+  const { t } = useTexts();
+  const { services, connection } = useRuntime();
+  const isOnline = useStore(connection, state => state.isOnline);
+  const [hasFailed, setFailed] = useState(false);
+  const testID = isOfficial ? 'official-link' : 'law-link';
+
+  async function open(): Promise<void> {
+    const isOpened =
+      isWebLink(url) &&
+      (await services.openLink(url).then(
+        () => true,
+        () => false,
+      ));
+    setFailed(!isOpened);
+  }
+
+  if (!isOnline) {
+    // The official link stands beside the main one, which says this for both.
+    return (
+      !isOfficial && (
+        <View testID={testID} style={[layout.tightRow, styles.offline]}>
+          <Icon name="offline" color="muted" />
+          <Text variant="caption" color="muted" style={layout.fill}>
+            {t('law.offline')}
+          </Text>
+        </View>
+      )
+    );
+  }
+  return (
+    <>
+      <Button
+        testID={testID}
+        role="link"
+        kind="secondary"
+        isSmall
+        icon="external"
+        label={t(isOfficial ? 'law.openOfficial' : 'law.open', { site: siteName(url) })}
+        onPress={open}
+      />
+      {hasFailed && <Unopened url={url} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  offline: { minHeight: size.touch },
+});

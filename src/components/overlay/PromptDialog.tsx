@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Choice, Prompt } from '../../store/overlay';
+import { layout } from '../../theme/layout';
+import { space } from '../../theme/tokens';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Text } from '../ui/Text';
+import { Dialog } from './Dialog';
+
+interface Props extends Prompt {
+  choose(choice: Choice): void;
+}
+
+export function PromptDialog({
+  icon,
+  title,
+  message,
+  choices,
+  isDestructive,
+  choose,
+}: Props): ReactElement {
+  const mainKind = isDestructive ? 'destructive' : 'primary';
+  const buttons = (['dismiss', 'alternative', 'confirm'] as const).flatMap(choice => {
+    const label = choices[choice];
+    const kind = choice === 'confirm' ? mainKind : 'secondary';
+    return label === undefined ? (
+      []
+    ) : (
+      <Button
+        key={choice}
+        testID={choice}
+        kind={kind}
+        label={label}
+        onPress={() => choose(choice)}
+      />
+    );
+  });
+  return (
+    <Dialog icon={icon} title={title} onDismiss={() => choose('dismiss')}>
+      <Text color="muted" style={layout.centredText}>
+        {message}
+      </Text>
+      {buttons.length > 2 ? (
+        <View style={styles.column}>{buttons.reverse()}</View>
+      ) : (
+        <ButtonRow>{buttons}</ButtonRow>
+      )}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: space.sm },
+});

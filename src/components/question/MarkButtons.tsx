@@ -1,0 +1,31 @@
+import { memo, type ReactElement } from 'react';
+import { useMarks, useSetStar } from '../../hooks/queries/marks';
+import { useRuntime } from '../../hooks/runtime';
+import { useTexts } from '../../i18n/texts';
+import { IconButton } from '../ui/IconButton';
+import { NoteSheet } from './NoteSheet';
+import { StarButton } from './StarButton';
+
+/** A question's star and note, for a screen's header. */
+export const MarkButtons = memo(({ questionId }: { questionId: string }): ReactElement => {
+  const { t } = useTexts();
+  const { overlay } = useRuntime();
+  const marks = useMarks().data;
+  const setStar = useSetStar();
+  const hasNote = marks?.notes.has(questionId);
+  return (
+    <>
+      <StarButton
+        isStarred={marks?.starredIds.has(questionId) ?? false}
+        onChange={isStarred => setStar(questionId, isStarred)}
+      />
+      <IconButton
+        testID="note"
+        icon="note"
+        fill={hasNote ? 'mark' : undefined}
+        label={t(hasNote ? 'note.edit' : 'note.add')}
+        onPress={() => overlay.present(<NoteSheet questionId={questionId} />)}
+      />
+    </>
+  );
+});

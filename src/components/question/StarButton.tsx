@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTexts } from '../../i18n/texts';
+import { IconButton } from '../ui/IconButton';
+
+interface Props {
+  isStarred: boolean;
+  onChange(isStarred: boolean): void;
+}
+
+export function StarButton({ isStarred, onChange }: Props): ReactElement {
+  const { t } = useTexts();
+  return (
+    <IconButton
+      testID="star"
+      role="checkbox"
+      aria-checked={isStarred}
+      icon="star"
+      fill={isStarred ? 'mark' : undefined}
+      label={t('question.star')}
+      onPress={() => onChange(!isStarred)}
+    />
+  );
+}

@@ -1,0 +1,164 @@
+import type { BankHeader, Question } from '../bank/schema';
+import { LEFT_BLANK, type GradedAnswer, type StreakEffect } from '../progress/progress';
+import { hoursBefore, type Instant } from '../time';
+import { isStudyMode, modeOf, type Mode, type QuizRequest } from './quizRequest';
+
+const RESUME_WITHIN_HOURS = 24;
+
+type Ending = 'finished' | 'timedOut' | 'abandoned';
+
+export interface Answer extends GradedAnswer {
+  questionId: string;
+  /** Null in a blank until it is counted, which looks its question up. */
+  topicId: string | null;
+  chosenIndex: number | null;
+  /** Null until the answer has been counted towards progress, which happens once. */
+  effect: StreakEffect | null;
+}
+
+export interface Attempt {
+  id: string;
+  mode: Mode;
+  categoryId: string;
+  bankVersion: number;
+  startedAt: Instant;
+  finishedAt: Instant | null;
+  state: 'inProgress' | Ending;
+  total: number;
+  correct: number;
+  passed: boolean | null;
+  /** The exam rules that held at the start. Both are null in any other mode. */
+  maxErrors: number | null;
+  timeLimitMs: number | null;
+  /** Fixes the order of shuffled options. It is null where they keep the bank's order. */
+  optionSeed: number | null;
+  position: number;
+  elapsedMs: number;
+  lastActionAt: Instant;
+  request: QuizRequest;
+  questionIds: string[];
+  answers: ReadonlyMap<string, Answer>;
+}
+
+interface Opening extends Pick<Attempt, 'id' | 'categoryId' | 'request' | 'questionIds'> {
+  bank: BankHeader;
+  seed: number;
+}
+
+export function openAttempt({ bank, seed, ...chosen }: Opening, now: Instant): Attempt {
+  const mode = modeOf(chosen.request);
+  return {
+    ...chosen,
+    mode,
+    bankVersion: bank.version,
+    startedAt: now,
+    finishedAt: null,
+    state: 'inProgress',
+    total: chosen.questionIds.length,
+    correct: 0,
+    passed: null,
+    maxErrors: mode === 'exam' ? bank.examMaxErrors : null,
+    timeLimitMs: mode === 'exam' ? bank.examTimeLimitSec * 1000 : null,
+    optionSeed: mode === 'mistakes' ? seed : null,
+    position: 0,
+    elapsedMs: 0,
+    lastActionAt: now,
+    answers: new Map(),
+  };
+}
+
+export function answerAt(attempt: Attempt, position: number): Answer | undefined {
+  return attempt.answers.get(attempt.questionIds[position] ?? '');
+}
+
+export function blankCount(attempt: Attempt): number {
+  return attempt.total - attempt.answers.size;
+}
+
+/** Whether there are answers that the user would not want to walk away from unasked. */
+export function isUnderWay(attempt: Attempt): boolean {
+  return attempt.state === 'inProgress' && attempt.answers.size > 0;
+}
+
+/** A test has its draw and its clock. A study set that was only looked at has nothing to keep. */
+export function isWorthResuming(attempt: Attempt): boolean {
+  return isUnderWay(attempt) || !isStudyMode(attempt.mode);
+}
+
+/** Goes round the end if need be, and stays put when every question has an answer. */
+export function toNextBlank(attempt: Attempt): Attempt {
+  for (let step = 1; step < attempt.total; step++) {
+    const position = (attempt.position + step) % attempt.total;
+    if (!answerAt(attempt, position)) {
+      return { ...attempt, position };
+    }
+  }
+  return attempt;
+}
+
+export function withPick(
+  attempt: Attempt,
+  question: Pick<Question, 'id' | 'topicId' | 'options' | 'correctIndex'>,
+  chosenIndex: number,
+  now: Instant,
+): Attempt {
+  const isStudy = isStudyMode(attempt.mode);
+  const chosenText = question.options[chosenIndex];
+  const isOnScreen = attempt.questionIds[attempt.position] === question.id;
+  const isFinal = isStudy && attempt.answers.has(question.id);
+  if (chosenText === undefined || !isOnScreen || isFinal) {
+    return attempt;
+  }
+  const answers = new Map(attempt.answers).set(question.id, {
+    questionId: question.id,
+    topicId: question.topicId,
+    chosenIndex,
+    chosenText,
+    isCorrect: chosenIndex === question.correctIndex,
+    answeredAt: now,
+    effect: null,
+  });
+  return isStudy ? { ...attempt, answers } : toNextBlank({ ...attempt, answers });
+}
+
+function withBlanksAsWrong({ questionIds, answers }: Attempt, now: Instant): Attempt['answers'] {
+  const blank = { chosenIndex: null, chosenText: LEFT_BLANK, isCorrect: false, effect: null };
+  return new Map(
+    questionIds.map(questionId => [
+      questionId,
+      answers.get(questionId) ?? { ...blank, questionId, topicId: null, answeredAt: now },
+    ]),
+  );
+}
+
+export function endAttempt(attempt: Attempt, state: Ending, now: Instant): Attempt {
+  const { maxErrors, total } = attempt;
+  const isGraded = maxErrors !== null && state !== 'abandoned';
+  const correct = [...attempt.answers.values()].filter(answer => answer.isCorrect).length;
+  return {
+    ...attempt,
+    state,
+    finishedAt: now,
+    correct,
+    passed: isGraded ? state === 'finished' && total - correct <= maxErrors : null,
+    elapsedMs: Math.min(attempt.elapsedMs, attempt.timeLimitMs ?? Infinity),
+    answers: isGraded ? withBlanksAsWrong(attempt, now) : attempt.answers,
+  };
+}
+
+/** The ending that time alone has brought, if any. */
+export function overdueEnding(attempt: Attempt, now: Instant): Ending | null {
+  if (attempt.lastActionAt < hoursBefore(now, RESUME_WITHIN_HOURS)) {
+    return 'abandoned';
+  }
+  return attempt.elapsedMs >= (attempt.timeLimitMs ?? Infinity) ? 'timedOut' : null;
+}
+
+/** In a test mode a pick can still change, so it counts only once the attempt has ended. */
+export function isDueForCounting(attempt: Attempt, answer: Answer): boolean {
+  return answer.effect === null && (isStudyMode(attempt.mode) || attempt.state !== 'inProgress');
+}
+
+export function retryRequest({ request, mode, questionIds }: Attempt): QuizRequest {
+  return mode === 'exam' || mode === 'marathon' ? request : { kind: 'set', mode, questionIds };
+}

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { Loaded } from '../../components/layout/Loaded';
+import { Screen } from '../../components/layout/Screen';
+import { Scroll } from '../../components/layout/Scroll';
+import { StartFooter } from '../../components/study/StartFooter';
+import { TopicPicker } from '../../components/study/TopicPicker';
+import { Card } from '../../components/ui/Card';
+import { countQuestions, type TopicSummary } from '../../domain/bank/question';
+import { clampMarathonCount } from '../../domain/quiz/quizRequest';
+import { useTopics } from '../../hooks/queries/topics';
+import { useStartQuiz } from '../../hooks/useStartQuiz';
+import { useTexts } from '../../i18n/texts';
+import { CountStepper } from './CountStepper';
+import { Toggle } from './Toggle';
+
+const USUAL_COUNT = 20;
+
+export function MarathonScreen(): ReactElement {
+  const { t } = useTexts();
+  const startQuiz = useStartQuiz('replace');
+  const [chosen, setChosen] = useState<TopicSummary[]>([]);
+  const [wanted, setWanted] = useState(USUAL_COUNT);
+  const [shuffle, setShuffle] = useState(true);
+  const pool = countQuestions(chosen);
+  const count = clampMarathonCount(wanted, pool);
+  return (
+    <Screen title={t('modes.marathon')}>
+      <Loaded query={useTopics()}>
+        {topics => (
+          <>
+            <Scroll>
+              <Card>
+                <CountStepper count={count} onChange={setWanted} />
+                <Toggle label={t('marathon.shuffle')} isOn={shuffle} onChange={setShuffle} />
+              </Card>
+              <TopicPicker topics={topics} chosen={chosen} onChange={setChosen} />
+            </Scroll>
+            <StartFooter
+              count={count}
+              onStart={() =>
+                startQuiz({
+                  kind: 'marathon',
+                  topicIds: chosen.map(({ id }) => id),
+                  count,
+                  shuffle,
+                })
+              }
+            />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { Loaded } from '../../components/layout/Loaded';
+import { Screen } from '../../components/layout/Screen';
+import { useMistakeBook } from '../../hooks/queries/mistakes';
+import { useTexts } from '../../i18n/texts';
+import { MistakeList } from './MistakeList';
+
+export function MistakesScreen(): ReactElement {
+  const { t } = useTexts();
+  return (
+    <Screen title={t('modes.mistakes')}>
+      <Loaded query={useMistakeBook()}>{book => <MistakeList book={book} />}</Loaded>
+    </Screen>
+  );
+}

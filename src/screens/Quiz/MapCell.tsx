@@ -1,0 +1,75 @@
+import { memo, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Icon } from '../../components/ui/Icon';
+import { Tappable } from '../../components/ui/Tappable';
+import { Text } from '../../components/ui/Text';
+import { answerAt, type Attempt } from '../../domain/quiz/attempt';
+import { isStudyMode } from '../../domain/quiz/quizRequest';
+import { useRuntime } from '../../hooks/runtime';
+import { useTexts } from '../../i18n/texts';
+import { themedStyles } from '../../theme/theme';
+import { radius } from '../../theme/tokens';
+
+export const CELL_GAP = 6;
+
+type CellState = 'blank' | 'answered' | 'right' | 'wrong';
+
+function stateAt(attempt: Attempt | undefined, position: number): CellState {
+  const answer = attempt && answerAt(attempt, position);
+  if (!answer) {
+    return 'blank';
+  }
+  if (!isStudyMode(attempt.mode)) {
+    return 'answered';
+  }
+  return answer.isCorrect ? 'right' : 'wrong';
+}
+
+interface Props {
+  position: number;
+  width: number;
+  onPress(position: number): void;
+}
+
+/** Each cell watches the quiz by itself, so that an answer redraws two cells and not the strip. */
+export const MapCell = memo(({ position, width, onPress }: Props): ReactElement => {
+  const { t } = useTexts();
+  const { quiz } = useRuntime();
+  const styles = useStyles();
+  const state = useStore(quiz, ({ sitting }) => stateAt(sitting?.attempt, position));
+  const isCurrent = useStore(quiz, ({ sitting }) => sitting?.attempt.position === position);
+  const number = position + 1;
+  return (
+    <Tappable
+      testID={`map-${number}`}
+      aria-label={t(`quiz.cell.${state}`, { number })}
+      accessibilityHint={isCurrent ? t('quiz.currentCell') : undefined}
+      onPress={() => onPress(position)}
+      style={[styles.cell, styles[state], isCurrent && styles.current, { width }]}
+    >
+      {state === 'right' && <Icon name="check" color="success" />}
+      {state === 'wrong' && <Icon name="close" color="danger" />}
+      {(state === 'blank' || state === 'answered') && (
+        <Text variant="label" color={state === 'answered' && !isCurrent ? 'onDisc' : 'text'}>
+          {number}
+        </Text>
+      )}
+    </Tappable>
+  );
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+  cell: {
+    marginRight: CELL_GAP,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
+  blank: { backgroundColor: colors.card },
+  answered: { backgroundColor: colors.discNavy, borderColor: colors.discNavy },
+  right: { backgroundColor: colors.successSoft },
+  wrong: { backgroundColor: colors.dangerSoft },
+  current: { borderWidth: 2, borderColor: colors.selected, backgroundColor: colors.card },
+}));

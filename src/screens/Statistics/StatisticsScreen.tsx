@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from 'react';
+import { Toolbar } from '../../components/layout/Bar';
+import { Loaded } from '../../components/layout/Loaded';
+import { Screen } from '../../components/layout/Screen';
+import { Scroll } from '../../components/layout/Scroll';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Chips } from '../../components/ui/Chips';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Figures } from '../../components/ui/Figures';
+import { Later } from '../../components/ui/Later';
+import { Text } from '../../components/ui/Text';
+import {
+  answerCount,
+  passRate,
+  RANGES,
+  type Range,
+  type Statistics,
+} from '../../domain/progress/statistics';
+import { useStatistics } from '../../hooks/queries/statistics';
+import { useStack } from '../../hooks/routes';
+import { useTexts } from '../../i18n/texts';
+import { ExamChart } from './ExamChart';
+import { TopicChart } from './TopicChart';
+
+function Report({ statistics, range }: { statistics: Statistics; range: Range }): ReactElement {
+  const { t } = useTexts();
+  const stack = useStack();
+  const takeExam = {
+    testID: 'take-exam',
+    label: t('exam.take'),
+    onPress: () => stack.navigate('ExamSetup'),
+  };
+  if (statistics.attemptCount === 0) {
+    return (
+      <EmptyState
+        icon="statistics"
+        title={t('statistics.empty')}
+        message={range === 'all' ? undefined : t('statistics.emptyInRange')}
+        action={takeExam}
+      />
+    );
+  }
+
+  const rate = passRate(statistics);
+  const totals = [
+    { id: 'attempts', label: t('statistics.attempts'), value: statistics.attemptCount },
+    { id: 'pass-rate', label: t('statistics.passRate'), value: rate === null ? '—' : `${rate}%` },
+    { id: 'answers', label: t('statistics.answers'), value: answerCount(statistics) },
+  ];
+  return (
+    <>
+      <Card>
+        <Figures figures={totals} />
+      </Card>
+      <Card>
+        <Text role="heading" variant="strong">
+          {t('statistics.examScores')}
+        </Text>
+        {statistics.exams.length > 0 ? (
+          <ExamChart exams={statistics.exams} />
+        ) : (
+          <>
+            <Text color="muted">{t('statistics.noExams')}</Text>
+            <Button {...takeExam} />
+          </>
+        )}
+      </Card>
+      <Card>
+        <Text role="heading" variant="strong">
+          {t('statistics.topicAccuracy')}
+        </Text>
+        <Later>
+          <TopicChart topics={statistics.topics} />
+        </Later>
+      </Card>
+    </>
+  );
+}
+
+export function StatisticsScreen(): ReactElement {
+  const { t } = useTexts();
+  const [range, setRange] = useState<Range>('all');
+  const chips = RANGES.map(value => ({
+    value,
+    label: t(`statistics.ranges.${value}`),
+    testID: `range-${value}`,
+  }));
+  return (
+    <Screen title={t('tabs.Statistics')}>
+      <Toolbar>
+        <Chips label={t('statistics.range')} chips={chips} chosen={range} onChoose={setRange} />
+      </Toolbar>
+      <Loaded query={useStatistics(range)}>
+        {statistics => (
+          <Scroll>
+            <Report statistics={statistics} range={range} />
+          </Scroll>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
