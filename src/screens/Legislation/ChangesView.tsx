@@ -8,6 +8,7 @@ import { TappableCard } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Heading } from '../../components/ui/Heading';
 import { Notice } from '../../components/ui/Notice';
+import { Text } from '../../components/ui/Text';
 import { rightTextOf } from '../../domain/bank/question';
 import type { Question } from '../../domain/bank/schema';
 import { changesNewestFirst, cite, referenceTo, type ProvisionInDoc } from '../../domain/law/law';
@@ -16,7 +17,6 @@ import { useOvertakenQuestions } from '../../hooks/queries/law';
 import { useStack } from '../../hooks/routes';
 import { useStartQuiz } from '../../hooks/useStartQuiz';
 import { useTexts } from '../../i18n/texts';
-import { Text } from '../../components/ui/Text';
 
 function ChangedAnswers({ questions }: { questions: Question[] }): ReactElement {
   const { t } = useTexts();

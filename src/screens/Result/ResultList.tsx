@@ -19,9 +19,9 @@ import {
   type AttemptResult,
   type Outcome,
 } from '../../domain/quiz/result';
+import { useStack } from '../../hooks/routes';
 import { useOpenLaw } from '../../hooks/useOpenLaw';
 import { useTexts } from '../../i18n/texts';
-import { useStack } from '../../hooks/routes';
 import { ScoreCard } from './ScoreCard';
 
 type Item =
