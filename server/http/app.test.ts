@@ -57,9 +57,83 @@ describe('the manifest', () => {
     expect((await send('/bank/latest', { host: 'two words' })).status).toBe(400);
   });
 
-  test('points to PUBLIC_URL when that is set', async () => {
+  test.each([
+    ['https://bank.example', { host: 'bank.example' }],
+    ['https://bank.example:5001', { host: 'bank.example:5001' }],
+    ['https://203.0.113.7', { host: '203.0.113.7' }],
+    ['https://localhost:8443', { host: 'localhost:8443' }],
+    ['https://localhost:9000', { host: 'localhost:9000', 'x-forwarded-proto': 'HTTPS' }],
+    ['https://bank.example', { 'x-forwarded-host': 'bank.example' }],
+    [
+      'https://bank.lan',
+      { 'x-forwarded-host': 'bank.lan , inner', 'x-forwarded-proto': 'https,http' },
+    ],
+    [
+      'https://bank.lan',
+      { forwarded: 'for=192.0.2.1;proto=https;host=bank.lan, proto=http;host=inner' },
+    ],
+    [
+      'https://[fd00::1]:9000',
+      { forwarded: 'For="[2001:db8::1]"; Host="[fd00::1]:9000"; Proto="https"' },
+    ],
+    ['https://bank.example:9443', { host: 'bank.example', 'x-forwarded-port': '9443' }],
+    [
+      'https://bank.example',
+      { host: 'bank.example', 'x-forwarded-proto': 'https', 'x-forwarded-port': '80' },
+    ],
+    ['https://bank.example/api/v1', { host: 'bank.example', 'x-forwarded-prefix': '/api/v1/' }],
+    [
+      'https://bank.example',
+      {
+        host: 'bank.example',
+        'x-forwarded-for': '192.0.2.1, 10.0.0.1',
+        'x-forwarded-proto': 'http',
+        'x-forwarded-port': '8080',
+      },
+    ],
+    [
+      'https://bank.example',
+      {
+        host: 'bank.example',
+        'x-forwarded-proto': 'ftp',
+        'x-forwarded-port': '@x',
+        'x-forwarded-prefix': '.other.example',
+      },
+    ],
+    ['http://bank.example', { host: 'bank.example', 'x-forwarded-proto': 'http' }],
+  ])('points to %s behind a proxy that sends %j', async (baseUrl, headers) => {
+    expect((await getJson('/bank/latest', headers)).downloadUrl).toBe(baseUrl + FILE_PATH);
+  });
+
+  test.each([
+    'localhost',
+    '[::1]:3000',
+    '10.0.2.2:3000',
+    '192.168.1.5',
+    'laptop:3000',
+    'mac.local:3000',
+    'dev.example:PORT',
+  ])('keeps to plain http for a developer at %s', async address => {
+    const host = address.replace('PORT', new URL(server.url).port);
+    const { downloadUrl } = await getJson('/bank/latest', { host });
+    expect(downloadUrl).toBe(`http://${host}${FILE_PATH}`);
+  });
+
+  test('lets no cache hand a forged link to another client', async () => {
+    const forged = { forwarded: 'proto=http', 'x-forwarded-host': 'forged.example' };
+    const { headers } = await send('/bank/latest', forged);
+    expect(headers['cache-control']).toBe('no-store');
+    expect(headers.vary.split(', ')).toEqual(expect.arrayContaining(Object.keys(forged)));
+    expect((await getJson('/bank/latest')).downloadUrl).toBe(server.url + FILE_PATH);
+    expect((await send('/bank/latest', { 'x-forwarded-host': 'forged.example/?' })).status).toBe(
+      400,
+    );
+  });
+
+  test('points to PUBLIC_URL when that is set, whatever a proxy says', async () => {
     const proxied = await startBankServer(database.url, { PUBLIC_URL: 'https://cdn.example/v1/' });
-    const manifest = await getJson(`${proxied.url}/bank/latest`).finally(proxied.stop);
+    const headers = { 'x-forwarded-host': 'other.example' };
+    const manifest = await getJson(`${proxied.url}/bank/latest`, headers).finally(proxied.stop);
     expect(manifest.downloadUrl).toBe(`https://cdn.example/v1${FILE_PATH}`);
   });
 });

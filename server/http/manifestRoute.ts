@@ -1,8 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import type { BankManifest } from '../../src/domain/bank/schema';
-import { isWebLink } from '../../src/domain/bank/link';
 import { findLatest } from '../db/banks';
 import type { Database } from '../db/database';
+import { baseUrlOf, PROXY_HEADERS } from './baseUrl';
 import { filePath } from './fileRoute';
 
 export function addManifestRoute(
@@ -11,8 +11,10 @@ export function addManifestRoute(
   publicUrl?: string,
 ): void {
   app.get('/bank/latest', async (request, reply) => {
-    const baseUrl = publicUrl ?? `${request.protocol}://${request.host}`;
-    if (!isWebLink(baseUrl)) {
+    // Anyone can forge these, so even a cache that overrides no-store must keep the answers apart.
+    reply.header('vary', PROXY_HEADERS.join(', '));
+    const baseUrl = publicUrl ?? baseUrlOf(request.raw);
+    if (!baseUrl) {
       return reply.code(400).send({ error: 'The Host header is missing or malformed' });
     }
     const latest = await database.read(findLatest);
