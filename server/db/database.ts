@@ -2,8 +2,8 @@ import type { Pool } from 'pg';
 import { migrate } from './migrations';
 import { createPool, type Queryable } from './pool';
 
-/** With the time to connect, still short of the 15 seconds that the app waits. */
-const QUERY_TIMEOUT_MS = 10_000;
+/** With the time to connect, well short of the 15 seconds that the app waits. */
+const QUERY_TIMEOUT_MS = 5_000;
 
 export class DatabaseUnavailableError extends Error {}
 

@@ -1,6 +1,8 @@
 import { Pool, type PoolClient, type PoolConfig } from 'pg';
 
 const CONNECT_TIMEOUT_MS = 4_000;
+/** After a silence this long, either end of a connection gives the other up. */
+const SILENCE_LIMIT_MS = 60_000;
 
 export type Queryable = Pool | PoolClient;
 
@@ -14,6 +16,9 @@ export function createPool(databaseUrl: string, config: PoolConfig = {}): Pool {
   return new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    query_timeout: SILENCE_LIMIT_MS,
+    // A frozen connection never confirms that it has closed, and would keep the process alive.
+    allowExitOnIdle: true,
     ...config,
   })
     .on('error', outliveLostConnection)
@@ -28,6 +33,7 @@ export async function inTransaction(
   try {
     // Whatever the server's default: a read that waited for a lock must see what its holder wrote.
     await client.query('BEGIN ISOLATION LEVEL READ COMMITTED');
+    await client.query(`SET LOCAL idle_in_transaction_session_timeout = ${SILENCE_LIMIT_MS}`);
     await work(client);
     await client.query('COMMIT');
     client.release();

@@ -1,9 +1,9 @@
 import { Readable } from 'node:stream';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyInstance } from 'fastify';
-import { isPublished, loadFile, type Encoding } from '../db/banks';
+import { findFile, loadPiece, type Encoding } from '../db/banks';
 import type { Database } from '../db/database';
-import { SharedBuffers } from './sharedBuffers';
+import { SharedFiles } from './sharedFiles';
 
 const ENCODINGS: Encoding[] = ['gzip', 'identity'];
 const SLICE_BYTES = 64 * 1024;
@@ -13,20 +13,24 @@ export function filePath(checksum: string): string {
   return `/bank/files/${checksum}.json`;
 }
 
-/** Views, not copies. Sent in one piece, a download would count as done and be cut by a stop. */
-function* slices(bytes: Buffer): Generator<Buffer> {
-  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
-    yield bytes.subarray(start, start + SLICE_BYTES);
+/** Views, not copies. Sent in large writes, a download would count as done and be cut by a stop. */
+async function* slices(pieces: Promise<Buffer>[]): AsyncGenerator<Buffer> {
+  for await (const piece of pieces) {
+    for (let start = 0; start < piece.length; start += SLICE_BYTES) {
+      yield piece.subarray(start, start + SLICE_BYTES);
+    }
   }
 }
 
 export function addFileRoute(app: FastifyInstance, database: Database): void {
-  const files = new SharedBuffers();
+  const files = new SharedFiles((file, start) => database.read(db => loadPiece(db, file, start)));
   const route = filePath(':checksum(^[0-9a-f]{64})');
 
   app.get<{ Params: { checksum: string } }>(route, async ({ params, headers }, reply) => {
     const { checksum } = params;
-    if (!(await database.read(db => isPublished(db, checksum)))) {
+    const encoding = negotiate(headers['accept-encoding'] ?? '', ENCODINGS) ?? 'identity';
+    const file = await database.read(db => findFile(db, checksum, encoding));
+    if (!file) {
       return reply.callNotFound();
     }
 
@@ -41,16 +45,15 @@ export function addFileRoute(app: FastifyInstance, database: Database): void {
       return reply.code(304).headers(cacheHeaders).send();
     }
 
-    const encoding = negotiate(headers['accept-encoding'] ?? '', ENCODINGS) ?? 'identity';
-    const bytes = await files.get(`${checksum}.${encoding}`, () =>
-      database.read(db => loadFile(db, checksum, encoding)),
-    );
+    const pieces = files.piecesOf(file);
+    // Until the first piece is here, a failure can still be answered with an uncached 503.
+    await pieces[0];
     if (encoding === 'gzip') {
       reply.header('content-encoding', encoding);
     }
     return reply
-      .headers({ ...cacheHeaders, 'content-length': bytes.length })
+      .headers({ ...cacheHeaders, 'content-length': file.size })
       .type('application/json; charset=utf-8')
-      .send(Readable.from(slices(bytes)));
+      .send(Readable.from(slices(pieces)));
   });
 }

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { bankSchema, type Bank, type Question } from '../../src/domain/bank/schema';
 
 export function sampleQuestion(id: string, fields: Partial<Question> = {}): Question {
@@ -28,4 +29,14 @@ export function sampleBank(fields: Partial<Bank> = {}): Bank {
     lawDocs: [],
     ...fields,
   });
+}
+
+/** A valid bank file, with padding that compresses as poorly as pictures do. */
+export function bulkyBankFile(
+  version: number,
+  paddingBytes: number,
+): { bank: Bank; bytes: Buffer } {
+  const bank = sampleBank({ version });
+  const padding = randomBytes(paddingBytes * 0.75).toString('base64');
+  return { bank, bytes: Buffer.from(JSON.stringify({ ...bank, padding })) };
 }
