@@ -1,3 +1,5 @@
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { setTimeout as delay } from 'node:timers/promises';
 import { createTestDatabase, publishBank, query, startBankServer } from '../test/support/postgres';
 import { startDatabaseProxy } from './testing/databaseProxy';
@@ -65,6 +67,46 @@ test('makes its tables again in a database that comes back empty', async () => {
   expect(await statusOf('/health')).toBe(200);
   await query(database.url, 'DROP TABLE bank_versions, bank_migrations');
   expect([await statusOf('/bank/latest'), await statusOf('/bank/latest')]).toEqual([503, 404]);
+});
+
+test("logs no client's address, direct or forwarded, whatever the answer", async () => {
+  const client = '203.0.113.7';
+  server = await startBankServer(database.url);
+  const { host, hostname, port } = new URL(server.url);
+  async function ask(request, ...lastLines) {
+    const socket = connect(port, hostname);
+    const lines = [
+      `${request} HTTP/1.1`,
+      `Host: ${host}`,
+      'Connection: close',
+      `Forwarded: for=${client}`,
+      ...['X-Forwarded-For', 'X-Real-IP', 'Request-Id'].map(name => `${name}: ${client}`),
+      ...lastLines,
+    ];
+    socket.write(`${lines.join('\r\n')}\r\n\r\n`);
+    return Number((await text(socket)).split(' ')[1]);
+  }
+
+  expect(await ask(`GET /health?from=${client}`)).toBe(200);
+  expect(await ask(`GET /${client}`)).toBe(404);
+  expect(await ask(`GET /%zz/${client}`)).toBe(400);
+  expect(await ask('GET /health', 'not a header')).toBe(400);
+  expect(await ask('POST /health', 'Content-Type: application/json')).toBeGreaterThanOrEqual(400);
+  await query(database.url, 'DROP TABLE bank_versions');
+  expect(await ask('GET /bank/latest')).toBe(503);
+
+  const { stdout, stderr } = await server.stop();
+  const log = stdout.replace(`listening at ${server.url}`, '') + stderr;
+  expect(log).toMatch(/"url":"\/health".*"statusCode":404.*"statusCode":503/s);
+  expect(log).not.toContain(client);
+  expect(log).not.toContain(hostname);
+});
+
+test('stops although its connection to PostgreSQL is frozen', async () => {
+  server = await startBankServer(proxy.url);
+  expect(await statusOf('/health')).toBe(200);
+  proxy.freezeAt(() => true);
+  expect((await server.stop()).code).toBe(0);
 });
 
 test('on SIGTERM it finishes the download under way and exits, having logged JSON', async () => {

@@ -1,5 +1,5 @@
 import cors from '@fastify/cors';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { DatabaseUnavailableError, type Database } from '../db/database';
 import { addFileRoute } from './fileRoute';
 import { addManifestRoute } from './manifestRoute';
@@ -7,8 +7,22 @@ import { addManifestRoute } from './manifestRoute';
 /** A client that neither reads nor writes for this long loses its connection. */
 const STALL_TIMEOUT_MS = 60_000;
 
+/**
+ * Clients are gun owners, so the log gets nothing that could name one: no address, no header, and
+ * no query or unknown path, into which a proxy may have written an address.
+ */
+function anonymousRequest({ method, url, is404 }: FastifyRequest): {
+  method: string;
+  url?: string;
+} {
+  return { method, url: is404 ? undefined : url.replace(/[?#].*/, '') };
+}
+
 export function createApp(database: Database, publicUrl?: string): FastifyInstance {
-  const app = Fastify({ logger: true, connectionTimeout: STALL_TIMEOUT_MS });
+  const app = Fastify({
+    logger: { serializers: { req: anonymousRequest } },
+    connectionTimeout: STALL_TIMEOUT_MS,
+  });
 
   app.register(cors, { origin: '*', methods: ['GET', 'HEAD'], exposedHeaders: ['etag'] });
   // Only a bank file may be cached, and its route says so itself.
