@@ -1,19 +1,20 @@
 import { readFileSync } from 'node:fs';
 import { messageOf } from '../server/command';
 import { BANK_FORMAT, BANK_LIMITS } from '../src/domain/bank/limits';
-import type { Bank } from '../src/domain/bank/schema';
-import { validateBankText } from '../src/domain/bank/validate';
-import { counted, decodeUtf8, outline } from './text';
+import { validateBankText, type BankRules } from '../src/domain/bank/validate';
+import type { ReleaseBank } from './releasing/releaseRules';
+import { counted, decodeUtf8, listProblems } from './text';
 
-/** From the project's root, where npm runs every script. */
+// Both from the project's root, where npm runs every script.
 export const BUNDLED_BANK = 'src/assets/bank.json';
+export const BUNDLED_SOURCES = 'content';
 
-/** Reads a bank file's bytes as the app will, and throws with all that the app would refuse. */
-export function parseBank(bytes: Buffer): Bank {
+/** Reads a bank file's bytes, and throws with all that the rules, by default the app's, refuse. */
+export function parseBank(bytes: Buffer, rules?: BankRules): ReleaseBank {
   if (bytes.length > BANK_LIMITS.fileBytes) {
     throw new Error(`${bytes.length} bytes are over a bank's limit of ${BANK_LIMITS.fileBytes}`);
   }
-  const verdict = validateBankText(decodeUtf8(bytes));
+  const verdict = validateBankText(decodeUtf8(bytes), rules);
   switch (verdict.kind) {
     case 'valid':
       return verdict.bank;
@@ -21,8 +22,8 @@ export function parseBank(bytes: Buffer): Bank {
       throw new Error(`its format is newer than ${BANK_FORMAT}, the one that this code reads`);
     case 'invalid':
       throw new Error(
-        outline(
-          counted(verdict.problems.length, 'problem'),
+        listProblems(
+          'it has',
           verdict.problems.map(({ place, cause }) => `${place}: ${cause}`),
         ),
       );
@@ -30,20 +31,24 @@ export function parseBank(bytes: Buffer): Bank {
 }
 
 export interface ValidBankFile {
+  name: string;
   bytes: Buffer;
-  bank: Bank;
+  bank: ReleaseBank;
 }
 
 /** The bank that a command's optional FILE argument names. */
-export function readBankArgument([file = BUNDLED_BANK, ...others]: string[]): ValidBankFile {
+export function readBankArgument(
+  [name = BUNDLED_BANK, ...others]: string[],
+  rules?: BankRules,
+): ValidBankFile {
   if (others.length > 0) {
     throw new Error(`Expected one bank file, but got ${others.length + 1}.`);
   }
   try {
-    const bytes = readFileSync(file);
-    return { bytes, bank: parseBank(bytes) };
+    const bytes = readFileSync(name);
+    return { name, bytes, bank: parseBank(bytes, rules) };
   } catch (error) {
-    throw new Error(`Cannot use ${file}: ${messageOf(error)}`);
+    throw new Error(`Cannot use ${name}: ${messageOf(error)}`);
   }
 }
 

@@ -1,6 +1,6 @@
 // npm run bank:links -- [FILE] [--timeout SECONDS]
-import { parseArgs } from 'node:util';
 import { runCommand } from '../server/command';
+import { readArguments } from './arguments';
 import { readBankArgument } from './bankFile';
 import { checkLinks, collectLinks, type CheckedLink } from './linking/linkCheck';
 import { counted, outline, section } from './text';
@@ -10,7 +10,7 @@ function describeLink({ url, detail, usedBy }: CheckedLink): string {
 }
 
 void runCommand(async () => {
-  const { values, positionals } = parseArgs({
+  const { values, positionals } = readArguments({
     allowPositionals: true,
     options: { timeout: { type: 'string', default: '20' } },
   });

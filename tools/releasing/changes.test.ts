@@ -34,7 +34,7 @@ test('reordered options are not a new answer', () => {
 });
 
 test.each([
-  [0, 'revision NOT raised'],
+  [0, 'revision not raised'],
   [1, 'revision raised'],
 ])('shows both texts of a changed answer, with revision %i as "%s"', (revision, verdict) => {
   expect(changesOfQuestion({ correctIndex: 1, revision }).slice(2)).toEqual([
@@ -48,6 +48,47 @@ test('says that a raised revision resets progress even when the answer stays', (
   expect(changesOfQuestion({ revision: 1 }).slice(1)).toEqual([
     'a: revision',
     expect.stringContaining('afresh'),
+  ]);
+});
+
+test('shows the exam wording as it does the first', () => {
+  const examWording = {
+    text: 'Срок составляет:',
+    options: ['24 часа', '48 часов'],
+    correctIndex: 0,
+  };
+  const bank = fields => ({
+    questions: [sampleQuestion('a', { examWording: { ...examWording, ...fields } })],
+  });
+  expect(changesOfQuestion({ examWording }).slice(1)).toEqual(['a: examWording']);
+  expect(changes(bank(), bank({ correctIndex: 1 })).slice(1)).toEqual([
+    'a: examWording.correctIndex',
+    'old exam answer: 24 часа',
+    'new exam answer: 48 часов',
+    expect.stringContaining('revision not raised'),
+  ]);
+});
+
+test('shows tickets, terms, the guide and the exam note', () => {
+  const before = {
+    tickets: [{ number: 1, questionIds: ['a', 'b'] }],
+    guide: [{ title: 'Теория', text: 'Десять вопросов.' }],
+  };
+  const after = {
+    tickets: [{ number: 1, questionIds: ['a', 'c'] }],
+    glossary: [{ id: 'police', term: 'ОВД', meaning: 'Полиция.' }],
+    guide: [],
+    examNote: 'Не спешите.',
+  };
+  expect(changes(before, after)).toEqual([
+    'Tickets (1):',
+    'changed 1: questionIds',
+    'Glossary (1):',
+    'added police',
+    'Guide (1):',
+    'removed Теория',
+    'Bank details (1):',
+    'examNote: none → Не спешите.',
   ]);
 });
 

@@ -6,11 +6,11 @@ import {
   type Change,
 } from '../../src/domain/bank/diff';
 import type { Bank, Provision, Question } from '../../src/domain/bank/schema';
-import { rightTextOf } from '../../src/domain/bank/question';
 import { outline, section } from '../text';
+import { changedAnswers, describeAnswer, nameOf } from './answers';
 
 const EXAM_RULES = ['examQuestionCount', 'examMaxErrors', 'examTimeLimitSec'] as const;
-const DETAILS = ['id', 'publishedAt', 'lawAsOf', 'about'] as const;
+const DETAILS = ['id', 'publishedAt', 'lawAsOf', 'about', 'examNote'] as const;
 type Setting = (typeof EXAM_RULES | typeof DETAILS)[number];
 
 function describeSettings({ before, after }: Change<Bank>, fields: readonly Setting[]): string[] {
@@ -19,33 +19,29 @@ function describeSettings({ before, after }: Change<Bank>, fields: readonly Sett
     .map(field => `${field}: ${before[field] ?? 'none'} → ${after[field] ?? 'none'}`);
 }
 
-function nameOf({ id, label }: Question): string {
-  return label ? `${id} (${label})` : id;
-}
-
 function withText(question: Question): string {
   return `${nameOf(question)}: ${question.text}`;
 }
 
-/** By text, so that reordered options are not taken for a new answer. */
-function describeAnswer(change: Change<Question>): string[] {
-  const [oldAnswer, newAnswer] = [change.before, change.after].map(rightTextOf);
-  const answers =
-    oldAnswer === newAnswer ? [] : [`old answer: ${oldAnswer}`, `new answer: ${newAnswer}`];
-  if (isRevised(change)) {
-    return [...answers, 'revision raised: users will learn this question afresh'];
-  }
-  return answers.length > 0
-    ? [
-        ...answers,
-        'revision NOT raised: users keep their progress; raise it if the meaning changed',
-      ]
-    : [];
+function fieldsOf(change: Change<Question>): string[] {
+  const [before, after] = [change.before.examWording, change.after.examWording];
+  return changedFields(change)
+    .filter(field => field !== 'number')
+    .flatMap(field =>
+      field === 'examWording' && before && after
+        ? changedFields({ before, after }).map(part => `${field}.${part}`)
+        : field,
+    );
 }
 
 function describeQuestion(change: Change<Question>): string {
-  const fields = changedFields(change).filter(field => field !== 'number');
-  return outline(`${nameOf(change.after)}: ${fields.join(', ')}`, describeAnswer(change));
+  const notes = changedAnswers(change).flatMap(describeAnswer);
+  if (isRevised(change)) {
+    notes.push('revision raised: users will learn this question afresh');
+  } else if (notes.length > 0) {
+    notes.push('revision not raised: users keep their progress');
+  }
+  return outline(`${nameOf(change.after)}: ${fieldsOf(change).join(', ')}`, notes);
 }
 
 function questionsToRecheck({ id }: Provision, { questions }: Bank): string[] {
@@ -76,6 +72,14 @@ function imagesOf({ images }: Bank): { id: string; picture: string }[] {
   return Object.entries(images).map(([id, picture]) => ({ id, picture }));
 }
 
+function ticketsOf({ tickets }: Bank): { id: string }[] {
+  return tickets.map(ticket => ({ id: String(ticket.number), ...ticket }));
+}
+
+function guideOf({ guide }: Bank): { id: string }[] {
+  return guide.map(part => ({ id: part.title, ...part }));
+}
+
 /** What a maintainer should read before users get `after` in place of `before`. */
 export function describeChanges(before: Bank, after: Bank): string {
   const questions = diffQuestions(before.questions, after.questions);
@@ -91,6 +95,9 @@ export function describeChanges(before: Bank, after: Bank): string {
     ...section('Law documents', describeItems(before.lawDocs, after.lawDocs)),
     ...section('Categories', describeItems(before.categories, after.categories)),
     ...section('Topics', describeItems(before.topics, after.topics)),
+    ...section('Tickets', describeItems(ticketsOf(before), ticketsOf(after))),
+    ...section('Glossary', describeItems(before.glossary, after.glossary)),
+    ...section('Guide', describeItems(guideOf(before), guideOf(after))),
     ...section('Images', describeItems(imagesOf(before), imagesOf(after))),
     ...section('Bank details', describeSettings({ before, after }, DETAILS)),
   ];

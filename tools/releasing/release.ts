@@ -8,13 +8,30 @@ import {
 } from '../../server/db/banks';
 import { migrate } from '../../server/db/migrations';
 import { inTransaction, type Queryable } from '../../server/db/pool';
-import type { Bank } from '../../src/domain/bank/schema';
-import { validateBankText } from '../../src/domain/bank/validate';
 import type { ValidBankFile } from '../bankFile';
 import { describeChanges } from './changes';
+import { asInstalled, readPastBank, type ReleaseBank } from './releaseRules';
+import { requireSafeUpdate, type UpdateOptions } from './safeUpdate';
+
+/** Those that this code can read, newest first. */
+async function* publishedBanks(db: Queryable): AsyncGenerator<ReleaseBank, undefined> {
+  const { rows } = await db.query<{ checksum: string }>(
+    'SELECT checksum FROM bank_versions ORDER BY version DESC',
+  );
+  for (const { checksum } of rows) {
+    const bank = readPastBank(String(await loadFile(db, checksum, 'identity')));
+    if (bank) {
+      yield bank;
+    }
+  }
+}
 
 /** Prints how the bank differs from the latest published one, and throws if it cannot follow it. */
-export async function review(db: Queryable, bank: Bank): Promise<void> {
+export async function review(
+  db: Queryable,
+  bank: ReleaseBank,
+  options: UpdateOptions,
+): Promise<void> {
   // A dry run creates no tables, so there may be none.
   const latest = (await hasBankTable(db)) && (await findLatest(db));
   if (!latest) {
@@ -22,25 +39,33 @@ export async function review(db: Queryable, bank: Bank): Promise<void> {
     return;
   }
   const { version } = latest.header;
-  const previous = validateBankText(String(await loadFile(db, latest.checksum, 'identity')));
+  const earlier = publishedBanks(db);
+  const { value: previous } = await earlier.next();
   console.log(
-    previous.kind === 'valid'
-      ? describeChanges(previous.bank, bank)
+    previous?.version === version
+      ? describeChanges(asInstalled(previous), asInstalled(bank))
       : `This code cannot read version ${version}, so the changes cannot be shown.`,
   );
   if (bank.version <= version) {
     throw new Error(
       `Refused: version ${bank.version} is not higher than the published version ${version}. ` +
-        'Raise it in content/bank.yaml and run npm run bank:build.',
+        `Raise it in ${options.hasSources ? 'content/bank.yaml and run npm run bank:build' : 'the file'}.`,
     );
+  }
+  if (previous) {
+    await requireSafeUpdate(bank, { latest: previous, earlier }, options);
   }
 }
 
-export async function release(pool: Pool, file: ValidBankFile): Promise<void> {
+export async function release(
+  pool: Pool,
+  file: ValidBankFile,
+  options: UpdateOptions,
+): Promise<void> {
   await migrate(pool);
   await inTransaction(pool, async client => {
     await lockForPublishing(client);
-    await review(client, file.bank);
+    await review(client, file.bank, options);
     await insertBank(client, file);
   });
 }

@@ -1,71 +1,51 @@
-import { findInconsistencies, type Inconsistency } from '../../src/domain/bank/consistency';
 import { BANK_FORMAT } from '../../src/domain/bank/limits';
-import { bankSchema, type Bank } from '../../src/domain/bank/schema';
-import { counted, outline } from '../text';
-import { imageFile, readImages } from './readImages';
+import type { Bank, Ticket } from '../../src/domain/bank/schema';
+import { RELEASE_RULES, type ReleaseBank } from '../releasing/releaseRules';
+import { listProblems } from '../text';
+import { isEcho, reportAtOrigin } from './origins';
+import { readImages } from './readImages';
 import { readLaw } from './readLaw';
 import { readGlossary, readGuide, readTickets } from './readStudyAids';
-import { readTopics } from './readTopics';
-import type { Source, Sourced } from './source';
+import { readTopics, type SourceQuestion } from './readTopics';
+import type { Importable, Sourced } from './source';
 import { SourceFolder } from './sourceFolder';
 import { settingsSource } from './sourceSchema';
 
-/** The bank's fields that go by another name in the sources. */
-const SOURCE_KEYS: Record<PropertyKey, string> = {
-  categoryId: 'category',
-  imageUrl: 'image',
-  lawDocId: 'folder',
-  provisionId: 'provision',
-  questionIds: 'questions',
-  relatedIds: 'related',
-  termIds: 'terms',
-  topicId: 'topic',
-};
-const LAW_REFERENCES: unknown[] = ['lawDocId', 'provisionId', 'relatedIds'];
+// Notes may lie beside the sources, but a misnamed optional file must not pass for an absent one.
+const MEANT_AS_SOURCE = /\.ya?ml|^(glossary|guide|tickets)(\.|$)/i;
 
-interface Origins {
-  folder: SourceFolder;
-  settings: Source;
-  collections: Record<PropertyKey, Sourced<unknown>[]>;
+/** A bank with what only its sources tell. */
+export interface SourceBank extends Bank {
+  questions: SourceQuestion[];
+  tickets: Importable<Ticket>[];
 }
+
+type TopFiles = { bank: string } & Partial<Record<'glossary' | 'guide' | 'tickets', string>>;
 
 function valuesOf<Value>(parts: Sourced<Value>[]): Value[] {
   return parts.map(part => part.value);
 }
 
-/** Whether a fault only follows from another one, which is reported where it can be fixed. */
-function isEcho({ path }: Inconsistency, isLawWhole: boolean): boolean {
-  const field = path[2];
-  return field === 'lawRefId' || (!isLawWhole && LAW_REFERENCES.includes(field));
+function findTopFiles(folder: SourceFolder): TopFiles {
+  const files = folder.yamlFiles(folder.list('.').filter(name => MEANT_AS_SOURCE.test(name)));
+  const { bank = 'bank.yaml', glossary, guide, tickets, ...strays } = Object.fromEntries(files);
+  Object.values(strays).forEach(name => folder.reportStray(name));
+  return { bank, glossary, guide, tickets };
 }
 
-function reportAtOrigin({ path, message }: Inconsistency, origins: Origins): void {
-  const [collection = '', key, ...field] = path;
-  const item = origins.collections[collection]?.[Number(key)];
-  if (item) {
-    item.source.report(
-      message,
-      field.map(name => SOURCE_KEYS[name] ?? name),
-    );
-  } else if (collection === 'images') {
-    origins.folder.report(imageFile(String(key)), message);
-  } else {
-    origins.settings.report(message, path);
-  }
-}
-
-function assemble(folder: SourceFolder): Bank | undefined {
-  const settings = folder.yaml('bank.yaml')?.read(settingsSource);
-  const { lawDocs, provisions, isWhole } = readLaw(folder);
+function assemble(folder: SourceFolder): SourceBank | undefined {
+  const files = findTopFiles(folder);
+  const settings = folder.yaml(files.bank)?.read(settingsSource);
+  const { lawDocs, provisions } = readLaw(folder);
   const { topics, questions } = readTopics(folder, valuesOf(provisions));
   const images = readImages(folder, questions);
-  const glossary = readGlossary(folder);
-  const guide = readGuide(folder);
-  const tickets = readTickets(folder);
+  const glossary = readGlossary(folder, files.glossary);
+  const guide = readGuide(folder, files.guide);
+  const tickets = readTickets(folder, files.tickets);
   if (!settings) {
     return undefined;
   }
-  const draft: Bank = {
+  const bank: SourceBank = {
     ...settings.value,
     format: BANK_FORMAT,
     categories: settings.value.categories.map((each, index) => ({ ...each, sortOrder: index + 1 })),
@@ -76,25 +56,32 @@ function assemble(folder: SourceFolder): Bank | undefined {
     glossary: valuesOf(glossary),
     guide: valuesOf(guide),
     tickets: valuesOf(tickets),
-    images,
+    images: Object.fromEntries(Array.from(images, ([key, { dataUrl }]) => [key, dataUrl])),
   };
 
   // The validator's two stages side by side: by itself it stops after the first that fails.
-  const { data: bank, error } = bankSchema.safeParse(draft);
+  const faults = [
+    ...(RELEASE_RULES.schema.safeParse(bank).error?.issues ?? []),
+    ...RELEASE_RULES.findFaults(bank).filter(fault => !isEcho(fault, folder)),
+  ];
   const collections = { topics, questions, lawDocs, provisions, glossary, guide, tickets };
-  [...(error?.issues ?? []), ...findInconsistencies(draft)]
-    .filter(fault => !isEcho(fault, isWhole))
-    .forEach(fault => reportAtOrigin(fault, { folder, settings: settings.source, collections }));
+  faults.forEach(fault =>
+    reportAtOrigin(fault, { settings: settings.source, collections, images }),
+  );
   return bank;
 }
 
-/** Turns a folder of sources into a bank, or throws with every problem in them. */
-export function compileBank(root: string): Bank {
+/** Reads a folder of sources, or throws with the problems in them. */
+export function readSources(root: string): SourceBank {
   const folder = new SourceFolder(root);
   const bank = assemble(folder);
-  const { problems } = folder;
-  if (!bank || problems.length > 0) {
-    throw new Error(outline(`The sources have ${counted(problems.length, 'problem')}:`, problems));
+  if (!bank || folder.problems.length > 0) {
+    throw new Error(listProblems('The sources have', folder.problems));
   }
   return bank;
+}
+
+/** What goes into the bank file. */
+export function compileBank(root: string): ReleaseBank {
+  return RELEASE_RULES.schema.parse(readSources(root));
 }

@@ -1,31 +1,38 @@
-import type { Bank, Question } from '../../src/domain/bank/schema';
-import type { Sourced } from './source';
+import type { Question } from '../../src/domain/bank/schema';
+import { isPng } from './fileNames';
+import type { Source, Sourced } from './source';
 import type { SourceFolder } from './sourceFolder';
 
-const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
-
-export function imageFile(key: string): string {
-  return `images/${key}.png`;
+export interface Image {
+  file: string;
+  dataUrl: string;
+  /** A question that shows it. */
+  user: Source;
 }
 
-/** Only the images that questions use go into the bank. */
-export function readImages(folder: SourceFolder, questions: Sourced<Question>[]): Bank['images'] {
-  const images: Bank['images'] = {};
+/** By key. Only the images that questions use go into the bank. */
+export function readImages(
+  folder: SourceFolder,
+  questions: Sourced<Question>[],
+): Map<string, Image> {
+  // By the listing, so that a name in the wrong case fails on macOS as it does on Linux.
+  const files = folder.byStem(folder.isFolder('images') ? folder.list('images').filter(isPng) : []);
+  const images = new Map<string, Image>();
   for (const { value, source } of questions) {
     const key = value.imageUrl;
-    if (!key) {
+    if (!key || images.has(key)) {
       continue;
     }
-    // By the listing, so that a name in the wrong case fails on macOS as it does on Linux.
-    if (!folder.list('images').includes(`${key}.png`)) {
-      source.report(`there is no ${imageFile(key)}`, ['image']);
-      continue;
-    }
-    const bytes = folder.bytes(imageFile(key));
-    if (bytes?.subarray(0, PNG_SIGNATURE.length).equals(PNG_SIGNATURE)) {
-      images[key] = `data:image/png;base64,${bytes.toString('base64')}`;
+    const file = files.get(key);
+    const bytes = file && folder.bytes(file);
+    if (bytes) {
+      images.set(key, {
+        file,
+        dataUrl: `data:image/png;base64,${bytes.toString('base64')}`,
+        user: source,
+      });
     } else {
-      source.report(`${imageFile(key)} is not a PNG`, ['image']);
+      source.report(`there is no images/${key}.png`, ['image']);
     }
   }
   return images;

@@ -1,30 +1,30 @@
+import path from 'node:path';
 import type { LawDoc, Provision } from '../../src/domain/bank/schema';
 import { converted, type Sourced } from './source';
 import type { SourceFolder } from './sourceFolder';
 import { lawDocSource, provisionSource } from './sourceSchema';
 
-const DOCUMENTS = 'documents.yaml';
-
 export interface Law {
   lawDocs: Sourced<LawDoc>[];
   provisions: Sourced<Provision>[];
-  /** False when a faulty file or item had to be left out. */
-  isWhole: boolean;
 }
 
-function readProvisions(folder: SourceFolder, lawDocId: string): Sourced<Provision>[] {
-  return folder
-    .list(`law/${lawDocId}`)
-    .flatMap(name => folder.items(`law/${lawDocId}/${name}`, 'provision', provisionSource))
+function readProvisions(folder: SourceFolder, subfolder: string): Sourced<Provision>[] {
+  const lawDocId = path.basename(subfolder);
+  return [...folder.yamlFiles(folder.list(subfolder)).values()]
+    .flatMap(name => folder.items(name, 'provision', provisionSource))
     .map(converted(({ related, ...fields }) => ({ ...fields, lawDocId, relatedIds: related })));
 }
 
 export function readLaw(folder: SourceFolder): Law {
-  const earlierProblems = folder.problems.length;
-  const lawDocs = folder.items(`law/${DOCUMENTS}`, 'document', lawDocSource);
-  const provisions = folder
-    .list('law')
-    .filter(name => name !== DOCUMENTS)
-    .flatMap(lawDocId => readProvisions(folder, lawDocId));
-  return { lawDocs, provisions, isWhole: folder.problems.length === earlierProblems };
+  const names = folder.list('law');
+  const subfolders = names.filter(name => folder.isFolder(name));
+  const { documents = 'law/documents.yaml', ...strays } = Object.fromEntries(
+    folder.yamlFiles(names.filter(name => !subfolders.includes(name))),
+  );
+  Object.values(strays).forEach(name => folder.reportStray(name));
+  return {
+    lawDocs: folder.items(documents, 'document', lawDocSource),
+    provisions: subfolders.flatMap(subfolder => readProvisions(folder, subfolder)),
+  };
 }

@@ -1,14 +1,19 @@
 import type * as z from 'zod';
-import type { Provision, Question, Topic, Wording } from '../../src/domain/bank/schema';
-import type { Sourced } from './source';
+import type { Provision, Topic, Wording } from '../../src/domain/bank/schema';
+import type { ReleaseQuestion } from '../releasing/releaseRules';
+import type { Importable, Sourced } from './source';
 import type { SourceFolder } from './sourceFolder';
 import { questionSource, topicSource } from './sourceSchema';
 
-const TOPIC_FILE = /^\d+-([a-z\d-]+)\.yaml$/;
+const TOPIC_FILE = /^\d+-([a-z\d-]+)$/;
+
+export type SourceQuestion = Importable<ReleaseQuestion> & {
+  examWording: Importable<Wording> | null;
+};
 
 export interface Topics {
   topics: Sourced<Topic>[];
-  questions: Sourced<Question>[];
+  questions: Sourced<SourceQuestion>[];
 }
 
 type QuestionSource = z.output<typeof questionSource>;
@@ -17,12 +22,14 @@ function toWording({
   text,
   options,
   fixedOrder,
-}: NonNullable<QuestionSource['examWording']>): Wording {
+  imported,
+}: NonNullable<QuestionSource['examWording']>): Importable<Wording> {
   return {
     text,
     options: options.map(option => option.text),
     correctIndex: options.findIndex(option => option.isRight),
     fixedOrder,
+    imported,
   };
 }
 
@@ -31,7 +38,7 @@ function toQuestion(
   number: number,
   topic: Topic,
   provisions: Provision[],
-): Question {
+): SourceQuestion {
   return {
     ...fields,
     ...toWording(fields),
@@ -48,14 +55,14 @@ function toQuestion(
 
 export function readTopics(folder: SourceFolder, provisions: Provision[]): Topics {
   const topics: Sourced<Topic>[] = [];
-  const questions: Sourced<Question>[] = [];
-  for (const name of folder.list('topics')) {
-    const id = TOPIC_FILE.exec(name)?.[1];
+  const questions: Sourced<SourceQuestion>[] = [];
+  for (const [stem, name] of folder.yamlFiles(folder.list('topics'))) {
+    const id = TOPIC_FILE.exec(stem)?.[1];
     if (!id) {
-      folder.report(`topics/${name}`, 'must be named like 01-topic-id.yaml');
+      folder.report(name, 'must be named like 01-topic-id.yaml');
       continue;
     }
-    const file = folder.yaml(`topics/${name}`);
+    const file = folder.yaml(name);
     const heading = file?.read(topicSource);
     const items = file?.readEach('question', questionSource, 'questions') ?? [];
     if (heading) {

@@ -14,6 +14,9 @@ export interface Sourced<Value> {
   source: Source;
 }
 
+/** Only the sources tell what was taken from someone's list; the bank file does not. */
+export type Importable<Value> = Value & { imported: boolean };
+
 /** Turns a part into another that keeps its place. */
 export function converted<From, To>(
   convert: (value: From) => To,
@@ -21,18 +24,18 @@ export function converted<From, To>(
   return ({ value, source }) => ({ value: convert(value), source });
 }
 
-const KINDS: Record<string, string> = { string: 'text', array: 'a list', object: 'a set of keys' };
+const KINDS: Record<string, string> = {
+  string: 'text; put it in quotes if it starts with a bracket or holds ": "',
+  array: 'a list',
+  object: 'a set of keys',
+};
 
 /** Zod's own wording speaks of JavaScript's types. */
 const inPlainWords: z.core.$ZodErrorMap = issue => {
-  switch (issue.code) {
-    case 'invalid_type':
-      return issue.input === undefined ? 'is missing' : `must be ${KINDS[issue.expected]}`;
-    case 'unrecognized_keys':
-      return issue.keys.map(key => `unknown key "${key}"`).join(', ');
-    default:
-      return undefined;
+  if (issue.code !== 'invalid_type') {
+    return undefined;
   }
+  return issue.input === undefined ? 'is missing' : `must be ${KINDS[issue.expected]}`;
 };
 
 /** A value in a source file. It knows where it stands, so it can say what is wrong there. */
@@ -44,18 +47,26 @@ export class Source {
     private readonly subject = '',
   ) {}
 
-  report(cause: string, field: Path = []): void {
+  report(cause: string, field: Path = [], at = field): void {
     const fieldName = field.map(key => (typeof key === 'number' ? `#${key + 1}` : key)).join(' ');
     this.file.report(
       [this.subject, fieldName, cause].filter(Boolean).join(': '),
-      this.file.lineOf([...this.path, ...field]),
+      this.file.lineOf([...this.path, ...at]),
     );
   }
 
   /** Gives nothing when the value does not fit, after reporting every reason. */
   read<Value>(schema: z.ZodType<Value>): Sourced<Value> | undefined {
     const parsed = schema.safeParse(this.value, { error: inPlainWords });
-    parsed.error?.issues.forEach(issue => this.report(issue.message, issue.path));
+    for (const issue of parsed.error?.issues ?? []) {
+      if (issue.code === 'unrecognized_keys') {
+        issue.keys.forEach(key =>
+          this.report(`unknown key "${key}"`, issue.path, [...issue.path, key]),
+        );
+      } else {
+        this.report(issue.message, issue.path);
+      }
+    }
     return parsed.success ? { value: parsed.data, source: this } : undefined;
   }
 

@@ -46,13 +46,6 @@ const optionsSource = z.array(optionSource).superRefine((options, context) => {
   if (rightCount !== 1) {
     context.addIssue(`exactly one must be "right", but ${rightCount} are`);
   }
-  const wordings = options.map(option => option.text.toLowerCase().replaceAll('ё', 'е'));
-  wordings.forEach((wording, index) => {
-    const first = wordings.indexOf(wording);
-    if (first < index) {
-      context.addIssue({ code: 'custom', path: [index], message: `repeats #${first + 1}` });
-    }
-  });
 });
 
 const wordingSource = z.strictObject({
@@ -91,6 +84,8 @@ export const lawDocSource = z.strictObject({
   aliases: texts,
 });
 
+const changeSource = z.strictObject({ since: text, before: text, now: text });
+
 export const provisionSource = z.strictObject({
   id: text,
   citation: text,
@@ -99,7 +94,7 @@ export const provisionSource = z.strictObject({
   url: optionalText,
   mustRead: flag,
   caveat: optionalText,
-  change: z.strictObject({ since: text, before: text, now: text }).nullable().default(null),
+  change: changeSource.nullable().default(null),
   keywords: texts,
   related: texts,
 });
@@ -118,3 +113,16 @@ export const ticketSource = z.strictObject({
   questions: z.array(text),
   imported: flag,
 });
+
+export const KNOWN_KEYS = [
+  settingsSource,
+  topicSource,
+  ...optionSource.in.options,
+  questionSource,
+  lawDocSource,
+  changeSource,
+  provisionSource,
+  termSource,
+  guideSectionSource,
+  ticketSource,
+].flatMap(({ shape }) => Object.keys(shape));

@@ -15,7 +15,7 @@ const COLLECTIONS = [
 ] as const;
 type Collection = (typeof COLLECTIONS)[number];
 
-function faultIf(isFaulty: boolean, path: PropertyKey[], message: string): Inconsistency[] {
+export function faultIf(isFaulty: boolean, path: PropertyKey[], message: string): Inconsistency[] {
   return isFaulty ? [{ path, message }] : [];
 }
 

@@ -17,6 +17,7 @@ function optional<Output, Input, Fallback extends Output | null>(
   return schema.nullish().transform(value => value ?? (fallback as Output));
 }
 
+/** Decoders stop at the first "=". */
 function decodedBytes(dataUrl: string): number {
   const [base64 = ''] = dataUrl.slice(dataUrl.indexOf(',') + 1).split('=');
   return Math.floor((base64.length * 3) / 4);
@@ -64,7 +65,7 @@ const wordingSchema = z.object({
   fixedOrder: optional(z.boolean(), false),
 });
 
-const questionSchema = z.object({
+export const questionSchema = z.object({
   id,
   categoryId: optional(id, null),
   topicId: id,

@@ -3,8 +3,40 @@ import { validateBank, validateBankText } from './validate';
 
 const bank = smallBank();
 const withA1 = fields => edited(bank, { a1: fields });
+const COMMON = bank.questions.slice(0, 10).map(({ id }) => id);
+const withTickets = (...lists) =>
+  smallBank({ tickets: lists.map(questionIds => ({ number: 1, questionIds })) });
+const withRelated = relatedIds =>
+  smallBank({ provisions: [{ ...bank.provisions[0], relatedIds }, bank.provisions[1]] });
 
 test.each([
+  [
+    'questions["a1"].examWording.correctIndex',
+    withA1({ examWording: { text: 'It is:', options: ['a', 'b'], correctIndex: 2 } }),
+    'is out of range',
+  ],
+  ['questions["a1"].termIds[0]', withA1({ termIds: ['x'] }), '"x" is not in the glossary'],
+  ['provisions["storage"].relatedIds[0]', withRelated(['x']), '"x" is not among the provisions'],
+  ['provisions["storage"].relatedIds[1]', withRelated(['use', 'use']), 'is a duplicate'],
+  ['provisions["storage"].relatedIds', withRelated(['storage']), 'include the provision itself'],
+  [
+    'glossary["t"].provisionId',
+    smallBank({ glossary: [{ id: 't', term: 'T', meaning: 'M', provisionId: 'x' }] }),
+    '"x" is not among the provisions',
+  ],
+  [
+    'guide[0].topicId',
+    smallBank({ guide: [{ title: 'T', text: 'T', topicId: 'x' }] }),
+    '"x" is not among the topics',
+  ],
+  ['tickets[1].number', withTickets(COMMON, COMMON), 'is a duplicate'],
+  ['tickets[0].questionIds', withTickets(COMMON.slice(1)), 'are 9, but an exam has 10'],
+  ['tickets[0].questionIds[9]', withTickets(COMMON.with(9, 'a1')), 'is a duplicate'],
+  [
+    'tickets[0].questionIds[9]',
+    withTickets(COMMON.with(9, 's1')),
+    '"s1" is not in every category\'s exam pool',
+  ],
   ['questions["a2"].id', withA1({ id: 'a2' }), 'is a duplicate'],
   ['questions["a1"].topicId', withA1({ topicId: 'gone' }), '"gone" is not among the topics'],
   ['questions["a1"].lawRefId', withA1({ lawRefId: 'gone' }), '"gone" is not among the lawDocs'],
@@ -59,8 +91,21 @@ test('takes a bank with no optional field, and ignores unknown ones', () => {
   const plain = smallBank({ provisions: undefined, sponsor: 'x' });
   plain.questions.forEach(each => delete each.provisionId);
   const verdict = validateBank(plain);
-  expect(verdict.bank).toMatchObject({ format: 1, provisions: [], about: null });
+  expect(verdict.bank).toMatchObject({
+    format: 1,
+    provisions: [],
+    about: null,
+    examNote: null,
+    tickets: [],
+    guide: [],
+    glossary: [],
+  });
   expect(verdict.bank).not.toHaveProperty('sponsor');
+});
+
+test('takes what only a build or a publish refuses, since it may be published already', () => {
+  const file = withA1({ options: ['Same', 'Same'], imageUrl: 'lost', text: 'Garbled \ufffd?' });
+  expect(validateBank(file).kind).toBe('valid');
 });
 
 test('a question flagged as retired is left out', () => {

@@ -1,3 +1,4 @@
+import type * as z from 'zod/v3';
 import { findInconsistencies, type Inconsistency } from './consistency';
 import { fieldOf } from './fieldOf';
 import { BANK_FORMAT } from './limits';
@@ -14,6 +15,14 @@ export type BankVerdict =
   | { kind: 'valid'; bank: Bank }
   | { kind: 'invalid'; problems: BankProblem[] }
   | { kind: 'newerFormat' };
+
+/** What a bank is held to: field by field, and then as a whole. */
+export interface BankRules {
+  schema: z.ZodType<Bank, z.ZodTypeDef, unknown>;
+  findFaults(bank: Bank): Inconsistency[];
+}
+
+const INSTALL_RULES: BankRules = { schema: bankSchema, findFaults: findInconsistencies };
 
 function describePlace(file: unknown, path: PropertyKey[]): string {
   let value = file;
@@ -50,21 +59,21 @@ function withoutRetired(file: unknown): unknown {
     : file;
 }
 
-export function validateBank(input: unknown): BankVerdict {
+export function validateBank(input: unknown, rules = INSTALL_RULES): BankVerdict {
   const file = withoutRetired(input);
   const format = fieldOf(file, 'format');
   if (typeof format === 'number' && format > BANK_FORMAT) {
     return { kind: 'newerFormat' };
   }
-  const parsed = bankSchema.safeParse(file);
+  const parsed = rules.schema.safeParse(file);
   if (!parsed.success) {
     return refuse(file, parsed.error.issues);
   }
-  const faults = findInconsistencies(parsed.data);
+  const faults = rules.findFaults(parsed.data);
   return faults.length > 0 ? refuse(file, faults) : { kind: 'valid', bank: parsed.data };
 }
 
-export function validateBankText(text: string): BankVerdict {
+export function validateBankText(text: string, rules = INSTALL_RULES): BankVerdict {
   let file: unknown;
   try {
     // trim() also drops a byte order mark.
@@ -72,5 +81,5 @@ export function validateBankText(text: string): BankVerdict {
   } catch (error) {
     return refuse(null, [{ path: [], message: `is not JSON (${String(error)})` }]);
   }
-  return validateBank(file);
+  return validateBank(file, rules);
 }
