@@ -89,30 +89,28 @@ describe.each([
 });
 
 describe('each ticket of ours', () => {
-  const topicsOf = ticket =>
-    ticket.questionIds.map(id => bank.questions.find(each => each.id === id).topicId);
+  const questionsOf = ticket =>
+    ticket.questionIds.map(id => bank.questions.find(each => each.id === id));
   const ticketsThatFail = holds =>
     ours(bank.tickets)
-      .filter(ticket => !holds(topicsOf(ticket)))
+      .filter(ticket => !holds(questionsOf(ticket)))
       .map(({ number }) => number);
 
-  test('asks six questions on law and then four on handling', () => {
-    // By the topic's labels, since a new question may have none and an imported one another list's.
-    const isHandling = topic =>
-      ours(bank.questions).some(
-        ({ topicId, label }) => topicId === topic && label?.startsWith('2.'),
-      );
-    expect(
-      ticketsThatFail(topics => topics.every((topic, at) => isHandling(topic) === at >= 6)),
-    ).toEqual([]);
+  test('asks six questions on law (1.x) and then four on handling (2.x)', () => {
+    // A new question may have no label, and an imported one that of another list.
+    const isInPlace = ({ label, imported }, at) =>
+      imported || !label?.startsWith(at < 6 ? '2.' : '1.');
+    expect(ticketsThatFail(questions => questions.every(isInPlace))).toEqual([]);
   });
 
   test('mixes five topics or more, with at most three questions of any', () => {
-    const mostOfOne = topics =>
-      Math.max(...topics.map(one => topics.filter(each => each === one).length));
-    expect(ticketsThatFail(topics => new Set(topics).size >= 5 && mostOfOne(topics) <= 3)).toEqual(
-      [],
-    );
+    const isMixed = questions => {
+      const counts = bank.topics.map(
+        ({ id }) => questions.filter(each => each.topicId === id).length,
+      );
+      return counts.filter(Boolean).length >= 5 && Math.max(...counts) <= 3;
+    };
+    expect(ticketsThatFail(isMixed)).toEqual([]);
   });
 });
 
