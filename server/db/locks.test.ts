@@ -52,12 +52,12 @@ test.each([
   ['before it commits', chunk => chunk.includes('COMMIT') && !chunk.includes('BEGIN')],
 ])('a publisher that freezes %s gives way and leaves nothing', async (_when, trigger) => {
   const frozen = proxy.freezeAt(trigger);
-  const outcome = publish(proxied, bulkyBankFile(3, 1_000_000)).catch(() => 'failed');
+  const outcome = publish(proxied, bulkyBankFile(3, 1_000_000)).catch(String);
   await frozen;
 
   await publish(direct, bulkyBankFile(2, 0), IMPATIENT);
   proxy.close();
-  expect(await outcome).toBe('failed');
+  expect(await outcome).toContain('The connection to PostgreSQL was lost');
   expect(await versions()).toEqual([1, 2]);
   expect(await column('SELECT oid FROM pg_largeobject_metadata')).toEqual([]);
 });

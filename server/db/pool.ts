@@ -30,16 +30,21 @@ export async function inTransaction(
   work: (client: PoolClient) => Promise<void>,
 ): Promise<void> {
   const client = await pool.connect();
+  let loss: Error | undefined;
+  const noteLoss = (cause: Error): void => {
+    loss = new Error('The connection to PostgreSQL was lost. Try again.', { cause });
+  };
+  client.once('error', noteLoss);
   try {
     // Whatever the server's default: a read that waited for a lock must see what its holder wrote.
     await client.query('BEGIN ISOLATION LEVEL READ COMMITTED');
     await client.query(`SET LOCAL idle_in_transaction_session_timeout = ${SILENCE_LIMIT_MS}`);
     await work(client);
     await client.query('COMMIT');
-    client.release();
+    client.off('error', noteLoss).release();
   } catch (error) {
     // Closing the connection rolls back, even when it is too broken to carry a ROLLBACK.
     client.release(true);
-    throw error;
+    throw loss ?? error;
   }
 }
