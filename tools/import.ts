@@ -1,0 +1,30 @@
+// npm run bank:import -- FILE --out DRAFT [--encoding NAME] [--sources FOLDER]
+// npm run bank:import -- --apply DRAFT [--sources FOLDER]
+import { runCommand } from '../server/command';
+import { readArguments } from './arguments';
+import { BUNDLED_SOURCES, readBankArgument } from './bankFile';
+import { applyDraft } from './importing/applying/applyDraft';
+import { makeDraft } from './importing/makeDraft';
+
+void runCommand(async () => {
+  const { values, positionals } = readArguments({
+    allowPositionals: true,
+    options: {
+      out: { type: 'string' },
+      encoding: { type: 'string' },
+      apply: { type: 'string' },
+      sources: { type: 'string', default: BUNDLED_SOURCES },
+    },
+  });
+  const { out, encoding, apply, sources } = values;
+  const [file, ...others] = positionals;
+
+  if (file && out && !apply && others.length === 0) {
+    console.log(await makeDraft({ file, out, encoding, sources }));
+  } else if (apply && !file && !out) {
+    const builtVersion = readBankArgument([]).bank.version;
+    console.log(applyDraft({ draft: apply, sources, builtVersion }));
+  } else {
+    throw new Error('Give either one FILE and --out DRAFT, or --apply DRAFT.');
+  }
+});
