@@ -57,8 +57,8 @@ function describeMatches(items: MatchedItem[], tickets: FlaggedTicket[], bank: B
 
 /** Writes the draft of a list, and gives the report on it. The sources are only read. */
 export async function makeDraft({ file, out, sources, encoding }: DraftRequest): Promise<string> {
-  const list = await readList(file, encoding);
   const bank = compileBank(sources);
+  const list = await readList(file, encoding, JSON.stringify([bank.questions, bank.provisions]));
   const merged = mergeRepeats(list.items);
   const items = matchItems(merged.items, bank);
   const tickets = merged.tickets.map(ticket => ({ ...ticket, flag: flagOf(ticket, bank) }));

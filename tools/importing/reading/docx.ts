@@ -10,13 +10,13 @@ function paragraphsOfRow(row: HTMLElement): string[] {
   const cells = row.children.map(cell => paragraphsOf(cell).join('\n').trim());
   const [first = '', question, key] = cells;
   const number = /^(\d+(?:\.\d+)?)[.)]?$/.exec(first)?.[1];
-  if (cells.length !== 3 || !question || (first && !number)) {
+  if (cells.length !== 3 || (!number && (first || !question))) {
     return cells;
   }
   // Word's own numbering leaves the cell empty.
   const position = (): number =>
     (row.parentNode?.children ?? []).filter(each => !each.firstChild?.text.trim()).indexOf(row) + 1;
-  return [`${number ?? position()}. ${question}\nОтвет: ${key}`];
+  return [`${number ?? position()}. ${question || '—'}\nОтвет: ${key}`];
 }
 
 function paragraphsOf(element: HTMLElement): string[] {

@@ -2,7 +2,10 @@ import fc from 'fast-check';
 import { parseList } from './parseList';
 
 const parse = text =>
-  parseList(text.split('\n').map((line, index) => ({ text: line, place: `line ${index + 1}` })));
+  parseList(
+    text.split('\n').map((line, index) => ({ text: line, place: `line ${index + 1}` })),
+    'Длинноствольный',
+  );
 const wordingOf = ({ text, options, correctIndex }) => ({ text, options, correctIndex });
 
 const SAFE = {
@@ -65,8 +68,9 @@ test.each([
   ['По статье\n20.8. Кодекса', 'По статье 20.8. Кодекса'],
   ['Длинно-\nствольное', 'Длинноствольное'],
   ['Длинно\u00ad\nствольное', 'Длинноствольное'],
+  ['Химико-\nтоксикологический', 'Химико-токсикологический'],
   ['Кому-\nлибо', 'Кому-либо'],
-  ['Ударно-\nспусковой или не ударно-спусковой', 'Ударно-спусковой или не ударно-спусковой'],
+  ['Сейф-\nшкаф из сейф-шкафов', 'Сейф-шкаф из сейф-шкафов'],
   ['За 5-\n6 дней', 'За 5-6 дней'],
   ['Ножи и т.д.', 'Ножи и т.д.'],
   ['3.', '3'],
@@ -218,8 +222,7 @@ describe('random lists, printed and wrapped', () => {
   const read = (paragraphs, width) =>
     parse(paragraphs.flatMap(each => wrap(each, width)).join('\n'));
   const widths = fc.integer({ min: 24, max: 90 });
-  const check = (...property) =>
-    fc.assert(fc.property(...property), { seed: 15, numRuns: 60 });
+  const check = (...property) => fc.assert(fc.property(...property), { seed: 15, numRuns: 60 });
 
   test.each(Object.entries(LAYOUTS))('read back the same with %s', (_name, layout) => {
     check(listsOf([...WORDS, ...FIGURES]), widths, (list, width) => {

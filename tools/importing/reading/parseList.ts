@@ -5,6 +5,7 @@ import { splitIntoBlocks } from './blocks';
 import { follows } from './numbering';
 import type { Block } from './roles';
 import { FULL_STOP, KEY_IN_STEM, tokenise } from './tokens';
+import { unwrapperOf, type Unwrap } from './unwrap';
 
 export interface ParsedList {
   items: Item[];
@@ -12,24 +13,8 @@ export interface ParsedList {
   problems: string[];
 }
 
-const BROKEN_WORD = /(?<!\p{L})(\p{L}+)-\n(?=(\p{Ll}+))/gu;
-const COMPOUND = /(?<!\p{L})\p{L}+-\p{L}+/gu;
-const ALWAYS_HYPHENATED = /-(либо|нибудь)$|^(кто|что|где|когда|как\p{L}*)-то$|^из-(за|под)$/u;
 // Options get shuffled, so the ";" or "." that closes one goes too, unless it shortens a word.
 const STRAY_MARKS = /(?<=[\p{L}\d)»"”%°!?])(?<! (?:др|пр|т\. ?[дп]))[^\p{L}\d)»"”%°!?]+$/u;
-
-/** A hyphen at a line's end stays only in a word that the file hyphenates elsewhere too. */
-function unwrap(lines: string[], compounds: Set<string>): string {
-  return lines
-    .join('\n')
-    .replace(BROKEN_WORD, (_, head: string, tail: string) => {
-      const word = `${head}-${tail}`.toLowerCase();
-      return compounds.has(word) || ALWAYS_HYPHENATED.test(word) ? `${head}-` : head;
-    })
-    .replace(/(?<=\S-)\n/g, '')
-    .replaceAll('\n', ' ')
-    .trim();
-}
 
 function doubtsAbout({ number, stem, options, keys }: Block, usualCount: number): string[] {
   const numbers = options.map(option => option.number);
@@ -52,12 +37,10 @@ function doubtsAbout({ number, stem, options, keys }: Block, usualCount: number)
   ].filter(doubt => doubt !== false);
 }
 
-function toItem(block: Block, usualCount: number, compounds: Set<string>): Item {
+function toItem(block: Block, usualCount: number, unwrap: Unwrap): Item {
   const { number = '?', place, ticket } = block;
-  const stem = unwrap(block.stem, compounds);
-  const options = block.options.map(({ lines }) =>
-    unwrap(lines, compounds).replace(STRAY_MARKS, ''),
-  );
+  const stem = unwrap(block.stem);
+  const options = block.options.map(({ lines }) => unwrap(lines).replace(STRAY_MARKS, ''));
   const keys = [...new Set([KEY_IN_STEM.exec(stem)?.[1], ...block.keys].filter(Boolean))];
   const correctIndex = options.findIndex((_, index) => keys.join() === String(index + 1));
   const flags = doubtsAbout(block, usualCount);
@@ -112,15 +95,16 @@ function problemsOf(blocks: Block[]): string[] {
   });
 }
 
-export function parseList(lines: Line[]): ParsedList {
+/** The familiar text is any on the same subject, and helps to mend hyphenated words. */
+export function parseList(lines: Line[], familiarText = ''): ParsedList {
   const tokens = tokenise(lines);
-  const compounds = new Set(tokens.flatMap(({ text }) => text.toLowerCase().match(COMPOUND) ?? []));
+  const unwrap = unwrapperOf([familiarText, ...tokens.map(token => token.text)].join('\n'));
   const blocks = splitIntoBlocks(tokens);
   const readable = blocks.filter(isReadable);
   const counts = readable.map(block => block.options.length).sort((a, b) => a - b);
   const usualCount = counts[Math.floor(counts.length / 2)] ?? 0;
   return {
-    items: readable.map(block => toItem(block, usualCount, compounds)),
+    items: readable.map(block => toItem(block, usualCount, unwrap)),
     problems: problemsOf(blocks),
   };
 }

@@ -21,20 +21,20 @@ function readText(bytes: Buffer, encoding: string): Line[] {
   return content.split(/\r\n|[\r\n]/).map((text, index) => ({ text, place: `line ${index + 1}` }));
 }
 
-async function readByType(file: string, encoding: string): Promise<ParsedList> {
+async function readByType(
+  file: string,
+  encoding: string,
+): Promise<{ lines: Line[]; problems?: string[] }> {
   if (statSync(file).size > MAX_MEGABYTES * 1024 * 1024) {
     throw new Error(`it is over ${MAX_MEGABYTES} MB. Save it without its pictures, or split it.`);
   }
   switch (path.extname(file).toLowerCase()) {
     case '.txt':
-      return parseList(readText(readFileSync(file), encoding));
+      return { lines: readText(readFileSync(file), encoding) };
     case '.docx':
-      return parseList(await readDocx(readFileSync(file)));
-    case '.pdf': {
-      const pdf = await readPdf(readFileSync(file));
-      const { items, problems } = parseList(pdf.lines);
-      return { items, problems: [...problems, ...pdf.problems] };
-    }
+      return { lines: await readDocx(readFileSync(file)) };
+    case '.pdf':
+      return readPdf(readFileSync(file));
     case '.doc':
       throw new Error('it is an old .doc. Open it in Word or LibreOffice and save it as .docx.');
     default:
@@ -43,16 +43,21 @@ async function readByType(file: string, encoding: string): Promise<ParsedList> {
 }
 
 /** Throws, saying what to do, if the file gives no item at all. */
-export async function readList(file: string, encoding = 'UTF-8'): Promise<ParsedList> {
+export async function readList(
+  file: string,
+  encoding = 'UTF-8',
+  familiarText = '',
+): Promise<ParsedList> {
   try {
-    const list = await readByType(file, encoding);
+    const { lines, problems = [] } = await readByType(file, encoding);
+    const list = parseList(lines, familiarText);
     if (list.items.length === 0) {
       throw new Error(
         'its text has no question with numbered options. A scan needs OCR first; ' +
           'docs/importing.md shows the layouts that can be read.',
       );
     }
-    return list;
+    return { ...list, problems: [...list.problems, ...problems] };
   } catch (error) {
     throw new Error(`Cannot read ${file}: ${messageOf(error)}`);
   }

@@ -30,7 +30,7 @@ const OPEN_KEY = new RegExp(String.raw`\( ?${ANSWER}$`, 'i');
 const RUN_TOGETHER = new RegExp(
   [
     // Before an option, but not in «п. 2. Правил».
-    /(?=[1-6][.)](?:\s*[\p{L}«"]|\s+\d))(?<=\s|\p{L}[.;:?])(?<!\s(?:ст\.|ч\.|п\.|№)\s?)/u,
+    /(?=[1-6][.)](?:\s*[\p{L}«"]|\s+[+–-]? ?\d))(?<=\s|\p{L}[.;:?])(?<!\s(?:ст\.|ч\.|п\.|№)\s?)/u,
     /\s(?=Ответ[\s:–—-]+\d[.;]?$)/u,
     // Before a key that follows a full stop, or stands in a column of its own.
     /(?:(?<=\p{L}{3}\.)\s|(?<!^\d[.)])\t)(?=\d$)/u,
