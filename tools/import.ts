@@ -1,8 +1,10 @@
 // npm run bank:import -- FILE --out DRAFT [--encoding NAME] [--sources FOLDER]
 // npm run bank:import -- --apply DRAFT [--sources FOLDER]
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 import { runCommand } from '../server/command';
 import { readArguments } from './arguments';
-import { BUNDLED_SOURCES, readBankArgument } from './bankFile';
+import { BUNDLED_BANK, BUNDLED_SOURCES, readBankArgument } from './bankFile';
 import { applyDraft } from './importing/applying/applyDraft';
 import { makeDraft } from './importing/makeDraft';
 
@@ -22,7 +24,8 @@ void runCommand(async () => {
   if (file && out && !apply && others.length === 0) {
     console.log(await makeDraft({ file, out, encoding, sources }));
   } else if (apply && !file && !out) {
-    const builtVersion = readBankArgument([]).bank.version;
+    const built = path.join(sources, '..', BUNDLED_BANK);
+    const builtVersion = existsSync(built) ? readBankArgument([built]).bank.version : undefined;
     console.log(applyDraft({ draft: apply, sources, builtVersion }));
   } else {
     throw new Error('Give either one FILE and --out DRAFT, or --apply DRAFT.');

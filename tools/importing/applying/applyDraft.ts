@@ -12,8 +12,8 @@ import { SourceEdits } from './sourceEdits';
 interface ApplyRequest {
   draft: string;
   sources: string;
-  /** The version last built, which users may have. The sources end up with a higher one. */
-  builtVersion: number;
+  /** The version last built, which users may have. By default, that of the sources. */
+  builtVersion?: number;
 }
 
 interface Outcome {
@@ -98,7 +98,7 @@ export function applyDraft({ draft: file, sources, builtVersion }: ApplyRequest)
     return ['Nothing to change.', ...leftOut].join('\n');
   }
 
-  const version = Math.max(bank.version, builtVersion + 1);
+  const version = Math.max(bank.version, (builtVersion ?? bank.version) + 1);
   if (version > bank.version) {
     edits.file('bank').set({ version });
   }
