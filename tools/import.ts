@@ -1,5 +1,3 @@
-// npm run bank:import -- FILE --out DRAFT [--encoding NAME] [--sources FOLDER]
-// npm run bank:import -- --apply DRAFT [--sources FOLDER]
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { runCommand } from '../server/command';
@@ -7,6 +5,10 @@ import { readArguments } from './arguments';
 import { BUNDLED_BANK, BUNDLED_SOURCES, readBankArgument } from './bankFile';
 import { applyDraft } from './importing/applying/applyDraft';
 import { makeDraft } from './importing/makeDraft';
+
+const USAGE = `Run it in one of two ways:
+  npm run bank:import -- FILE --out DRAFT [--encoding NAME] [--sources FOLDER]
+  npm run bank:import -- --apply DRAFT [--sources FOLDER]`;
 
 void runCommand(async () => {
   const { values, positionals } = readArguments({
@@ -28,6 +30,6 @@ void runCommand(async () => {
     const builtVersion = existsSync(built) ? readBankArgument([built]).bank.version : undefined;
     console.log(applyDraft({ draft: apply, sources, builtVersion }));
   } else {
-    throw new Error('Give either one FILE and --out DRAFT, or --apply DRAFT.');
+    throw new Error(USAGE);
   }
 });
