@@ -13,5 +13,5 @@
     [ружьё без разрешения, травмат без лицензии, незарегистрированное ружьё, без документов,
     дедово ружьё, незаконное хранение гладкоствольного, 15 суток, добровольно сдать]
   related:
-    [uk-222-illegal-possession, uk-222-illegal-sale, fz-150-22-found,
-    fz-150-13-refusal-single-offence, pp-814-62-occasions]
+    [uk-222-illegal-possession, fz-150-22-found, fz-150-13-renewal, pp-814-62-occasions,
+    fz-150-6-cartridge-keeping]

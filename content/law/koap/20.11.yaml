@@ -14,4 +14,4 @@
     опоздал, штраф за просрочку]
   related:
     [fz-150-13-renewal, fz-150-13-registration, koap-20-10-illegal-possession,
-    uk-222-illegal-possession, fz-150-13-refusal-repeat-offence]
+    uk-222-illegal-possession, fz-150-13-gas-licence]

@@ -13,5 +13,5 @@
     [штраф за перевозку, штраф за транспортировку, вёз заряженным, без чехла, остановила ДПС,
     штраф за пересылку, потерял в дороге]
   related:
-    [pp-814-77-packing, pp-814-77-quantity, fz-150-6-sending, pp-814-66-faulty,
+    [pp-814-77-packing, pp-814-77-quantity, fz-150-6-sending, fz-150-25-loss,
     fz-150-26-temporary-seizure]

@@ -9,8 +9,8 @@
     [штраф, штраф за хранение, штраф за ношение, неправильно хранил, нет сейфа, без кобуры,
     административная ответственность, наказание]
   related:
-    [pp-814-59-home, pp-814-63-carry, fz-150-26-temporary-seizure, uk-224-careless-storage,
-    pp-814-67-documents]
+    [pp-814-59-home, pp-814-63-carry, fz-150-6-carry-bans, fz-150-26-temporary-seizure,
+    uk-224-careless-storage]
 
 - id: koap-20-8-intoxication
   citation: ст. 20.8, ч. 4.1, 4.2
@@ -54,7 +54,9 @@
     если в его действиях нет признаков преступления. Порох и капсюли могут конфисковать.
   url: https://www.consultant.ru/document/cons_doc_LAW_34661/a0395ba9181f3e837c5ec60f879a3fe7ffe08b80/
   keywords: [штраф за порох, порох не под замком, капсюли, релоадинг, конфискация пороха]
-  related: [pp-814-59-home, pp-814-59-temporary-stay, fz-150-6-powder-transfer]
+  related:
+    [pp-814-59-home, pp-814-59-temporary-stay, fz-150-16-reloading, fz-150-18-powder-sale,
+    fz-150-6-powder-transfer]
 
 - id: koap-20-8-public-events
   citation: ст. 20.8, ч. 4.5
@@ -82,5 +84,5 @@
   url: https://www.consultant.ru/document/cons_doc_LAW_34661/a0395ba9181f3e837c5ec60f879a3fe7ffe08b80/
   keywords: [дал ружьё другу, одолжить, передать другому, штраф за передачу, купил с нарушением]
   related:
-    [koap-20-10-illegal-possession, uk-222-illegal-sale, fz-150-20-sale,
-    fz-150-24-1-hunting-handover, pp-814-15-safekeeping]
+    [koap-20-10-illegal-possession, uk-222-illegal-sale, fz-150-20-sale, fz-150-20-gift-inheritance,
+    fz-150-24-1-hunting-handover]

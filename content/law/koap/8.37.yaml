@@ -10,7 +10,7 @@
     конфискация ружья]
   related:
     [koap-8-37-hunting-ban, uk-258-illegal-hunting, fz-150-26-annulment,
-    fz-209-57-counts-as-hunting, mpr-477-62-15-gun-in-vehicle]
+    mpr-477-72-2-unclear-target, mpr-477-62-15-gun-in-vehicle]
 
 - id: koap-8-37-hunting-ban
   citation: ст. 8.37, ч. 1.2, 1.3
@@ -26,5 +26,5 @@
     [лишение права охоты, вне сезона, без путёвки, документы на охоте, не показал документы, егерь,
     охотинспектор]
   related:
-    [fz-150-26-annulment, koap-8-37-hunting-rules, uk-258-illegal-hunting, fz-209-21-hunting-ticket,
-    mpr-477-bird-ammunition]
+    [fz-150-26-annulment, uk-258-illegal-hunting, fz-209-57-counts-as-hunting,
+    mpr-477-bird-ammunition, mpr-477-night-optics]

@@ -10,8 +10,8 @@
     [нарезное без разрешения, нелегальный ствол, незарегистрированный карабин, боевой пистолет,
     уголовная ответственность, срок за оружие, добровольно сдать, нарезные патроны]
   related:
-    [koap-20-10-illegal-possession, uk-222-illegal-sale, uk-222-2-large-calibre, fz-150-22-found,
-    fz-150-13-permit]
+    [koap-20-10-illegal-possession, fz-150-22-found, fz-150-6-cartridge-keeping,
+    uk-222-illegal-sale, uk-222-2-large-calibre]
 
 - id: uk-222-illegal-sale
   citation: ст. 222, ч. 2, 5–7

@@ -12,4 +12,6 @@
   keywords:
     [самодельное оружие, самопал, обрез, переделать травмат, расточить ствол, укоротить ствол,
     срок за переделку]
-  related: [fz-150-1-conversion, fz-150-16-repair, fz-150-16-reloading, fz-150-1-main-parts]
+  related:
+    [fz-150-1-conversion, fz-150-16-repair, fz-150-16-reloading, fz-150-6-long-gun-length,
+    fz-150-1-main-parts]

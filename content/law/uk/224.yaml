@@ -14,5 +14,5 @@
     [ребёнок взял ружьё, ребёнок выстрелил, оставил без присмотра, не запер, доступ посторонних,
     уголовная ответственность владельца]
   related:
-    [pp-814-59-home, pp-814-59-temporary-stay, koap-20-8-storage-and-carry,
+    [pp-814-59-home, pp-814-59-temporary-stay, koap-20-8-storage-and-carry, fz-150-25-loss,
     gk-2-1079-increased-danger]
