@@ -19,5 +19,11 @@
     [стрельба в городе, стрелять в воздух, стрелять по банкам, по бутылкам, пострелять в лесу,
     стрелять на даче, во дворе, на свадьбе, в карьере, штраф за стрельбу]
   related:
-    [fz-150-24-grounds, fz-150-24-report, pp-814-62-1-range-practice, mpr-477-73-zeroing,
-    fz-150-6-airgun-carry]
+    - fz-150-24-grounds
+    - fz-150-24-report
+    - pp-814-62-1-range-practice
+    - mpr-477-73-zeroing
+    - fz-150-6-airgun-carry
+    - fz-150-6-sport-weapons
+    - mpr-477-72-1-dwellings
+    - mpr-477-72-signs

@@ -9,8 +9,16 @@
     [штраф охотнику, наказание охотника, охотинспектор, протокол на охоте, повторное нарушение,
     конфискация ружья]
   related:
-    [koap-8-37-hunting-ban, uk-258-illegal-hunting, fz-150-26-annulment,
-    mpr-477-72-2-unclear-target, mpr-477-62-15-gun-in-vehicle]
+    - koap-8-37-hunting-ban
+    - uk-258-illegal-hunting
+    - fz-150-26-annulment
+    - mpr-477-72-2-unclear-target
+    - mpr-477-62-15-gun-in-vehicle
+    - mpr-477-72-4-line-of-guns
+    - mpr-477-72-1-dwellings
+    - mpr-477-group-hunt
+    - fz-209-57-counts-as-hunting
+    - fz-150-13-refusal-repeat-offence
 
 - id: koap-8-37-hunting-ban
   citation: ст. 8.37, ч. 1.2, 1.3
@@ -26,5 +34,13 @@
     [лишение права охоты, вне сезона, без путёвки, документы на охоте, не показал документы, егерь,
     охотинспектор]
   related:
-    [fz-150-26-annulment, uk-258-illegal-hunting, fz-209-57-counts-as-hunting,
-    mpr-477-bird-ammunition, mpr-477-night-optics]
+    - fz-150-26-annulment
+    - uk-258-illegal-hunting
+    - fz-209-57-counts-as-hunting
+    - mpr-477-bird-ammunition
+    - mpr-477-night-optics
+    - mpr-477-ungulate-ammunition
+    - mpr-477-hunting-from-vehicles
+    - mpr-477-73-zeroing
+    - pp-814-67-documents
+    - fz-209-21-hunting-ticket
