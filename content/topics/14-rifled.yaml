@@ -16,6 +16,8 @@ questions:
       Гладкоствольными такие ружья считались до 29 июня 2022 года.
     provision: fz-150-1-smoothbore-and-rifled
     terms: [rifled, smoothbore]
+    rewordedFrom:
+      - К нарезному, поскольку ствол закручивает пулю
 
   - id: rifled-sport-without-title
     text: >-
@@ -76,6 +78,8 @@ questions:
       случая не предусматривает.
     provision: fz-150-26-annulment
     terms: [permit]
+    rewordedFrom:
+      - Его аннулируют и изымут у владельца
 
   - id: rifled-transport-quantity
     text: >-
@@ -134,6 +138,8 @@ questions:
       оружии» не требует, а контрольный отстрел перед дарением отменён с января 2027 года.
     provision: fz-150-20-gift-inheritance
     terms: [licence, test-firing]
+    rewordedFrom:
+      - Лицензия на приобретение нарезного оружия
 
   - id: rifled-sale-to-dealer
     text: Вы решили продать свой карабин оружейному магазину. Нужно ли вам сообщать об этом в Росгвардию?

@@ -56,6 +56,8 @@ questions:
       не снимает. При этом нападение, от которого обороняются, не обязательно должно быть
       вооружённым.
     provision: fz-150-24-drawing
+    rewordedFrom:
+      - Нет, поскольку оснований применять оружие нет
 
   - id: self-defence-banned-place
     text: >-
@@ -72,6 +74,7 @@ questions:
       могут быть свои правила прохода.
     provision: fz-150-6-carry-bans
     terms: [ooop]
+    revision: 1
 
   - id: self-defence-at-rally
     text: >-
@@ -117,6 +120,7 @@ questions:
       дел. А вот оставить пистолет другу или родственнику нельзя, даже если у него есть сейф и
       собственное разрешение.
     provision: pp-814-15-safekeeping
+    revision: 1
 
   - id: self-defence-inspection-refused
     text: >-
@@ -131,6 +135,7 @@ questions:
       неисполнение разрешение аннулируют. При нарушении правил хранения или пересылке разрешение и
       оружие изымают до решения по делу, которое тоже может стоить владельцу оружия.
     provision: fz-150-22-inspection
+    revision: 1
 
   - id: self-defence-expired-spray
     text: >-
@@ -145,3 +150,4 @@ questions:
       и использовать, и хранить, даже если корпус цел. Стрелять из неисправного оружия или
       повреждёнными патронами тоже нельзя, но хранить их этот пункт Правил не запрещает.
     provision: pp-814-66-faulty
+    revision: 1
