@@ -1,4 +1,4 @@
-import type { LawChange, LawDoc, Provision } from '../bank/schema';
+import type { GuideSection, LawChange, LawDoc, Provision, Term } from '../bank/schema';
 
 /** Where a question's answer comes from: one provision, or only a document. */
 export interface LawReference {
@@ -14,6 +14,8 @@ export interface ProvisionInDoc extends Provision {
 export interface LawLibrary {
   docs: LawDoc[];
   provisions: ProvisionInDoc[];
+  glossary: Term[];
+  guide: GuideSection[];
 }
 
 type ChangedProvision = ProvisionInDoc & { change: LawChange };
@@ -26,9 +28,16 @@ export function referenceTo(provision: ProvisionInDoc): LawReference {
   return { docId: provision.doc.id, docTitle: shortTitleOf(provision.doc), provision };
 }
 
-/** Such as "КоАП РФ, ст. 20.8", with no line break before a number. */
+/** Such as "КоАП РФ, ст. 20.8". */
 export function cite({ docTitle, provision }: LawReference): string {
-  return provision ? `${docTitle}, ${provision.citation.replace(/ (?=\d)/g, '\u00a0')}` : docTitle;
+  return provision ? `${docTitle}, ${provision.citation}` : docTitle;
+}
+
+export function findProvision(
+  { provisions }: LawLibrary,
+  id: string | null | undefined,
+): ProvisionInDoc | undefined {
+  return provisions.find(provision => provision.id === id);
 }
 
 export function changesNewestFirst(provisions: ProvisionInDoc[]): ChangedProvision[] {

@@ -1,60 +1,74 @@
-import type { LawDoc } from '../bank/schema';
-import { citedSteps, parseQuery, type Step } from '../law/citation';
-import { shortTitleOf, type LawLibrary, type ProvisionInDoc } from '../law/law';
-import { fold, wordMatcher } from './questionSearch';
+import type { LawLibrary } from '../law/law';
+import { isNumber } from './citation';
+import { criteriaOf, documentNames, type Criterion, type DocumentName } from './lawCriteria';
+import { entriesOf, type LawEntry } from './lawEntries';
+import { readQuery, type QueryWord } from './query';
+import { fold } from './words';
 
-interface Entry {
-  provision: ProvisionInDoc;
-  text: string;
-  steps: Step[];
+const NEAREST_SHOWN = 8;
+/** With fewer results than this, one may hold every word by chance, so the nearest follow too. */
+const FEW_RESULTS = 3;
+
+export interface LawFindings {
+  /** What has every word, the best first. */
+  entries: LawEntry[];
+  /** What has only some. */
+  nearest: LawEntry[];
+  /** The words to point out in each. */
+  words: QueryWord[];
 }
 
-function entryOf(provision: ProvisionInDoc): Entry {
-  const { citation, title, summary, doc } = provision;
-  // People name a code by its initials: «УК РФ».
-  const initials = doc.title.replace(/(\S)\S*\s*/g, '$1');
-  const actNumber = doc.edition?.match(/№\s*\S+/)?.[0];
-  const text = fold([citation, title, summary, shortTitleOf(doc), initials, actNumber].join(' '));
-  return { provision, text, steps: citedSteps(citation) };
+export type LawSearch = (query: string) => LawFindings;
+
+interface Match {
+  entry: LawEntry;
+  score: number;
+  isComplete: boolean;
 }
 
-function citing(entries: Entry[], { unit, number }: Step): Entry[] {
-  const startingWith = (start: string): Entry[] =>
-    entries.filter(({ steps }) =>
-      steps.some(step => step.unit === unit && `${step.number}.`.startsWith(start)),
-    );
-  const exact = startingWith(`${number}.`);
-  // With no such number, it is probably still being typed.
-  return exact.length > 0 ? exact : startingWith(number);
+/** A criterion weighs more, the fewer entries meet it: «сейф» says more than «оружие». */
+function rank(entries: LawEntry[], criteria: Criterion[]): Match[] {
+  const matches = entries.map(entry => ({ entry, score: 0, met: 0 }));
+  for (const { score, isRequired } of criteria) {
+    const scores = entries.map(score);
+    const rarity = Math.log(1 + entries.length / (1 + scores.filter(Boolean).length));
+    matches.forEach((match, index) => {
+      match.score += (scores[index] ?? 0) * rarity * match.entry.weight;
+      match.met += Number(isRequired && scores[index] !== 0);
+    });
+  }
+  const required = criteria.filter(({ isRequired }) => isRequired).length;
+  return matches
+    .filter(({ met }) => met > 0)
+    .map(({ entry, score, met }) => ({ entry, score: score * met, isComplete: met === required }))
+    .sort((a, b) => b.score - a.score);
 }
 
-/** Lets «закона» find «закон», and «самооборона» find «самообороны». */
-function withoutEndings(words: string): string {
-  return words.replace(/([а-я]{5})[аеийоуыьюя]{1,2}(?![а-я])/g, '$1');
-}
-
-function textOf({ title, shortTitle, description, edition }: LawDoc): string {
-  return fold([title, shortTitle, description, edition].join(' '));
-}
-
-/** Makes a search that finds provisions, and falls back on whole documents when there are none. */
-export function createLawSearch({ docs, provisions }: LawLibrary): (query: string) => LawLibrary {
-  let entries: Entry[] | undefined;
+/** Makes a search of provisions, documents, terms and the guide, which is found by its name too. */
+export function createLawSearch(library: LawLibrary, guideName: string): LawSearch {
+  let index: { entries: LawEntry[]; names: DocumentName[] } | undefined;
 
   return query => {
-    entries ??= provisions.map(entryOf);
-    const { steps, words } = parseQuery(query);
-    const hasWords = wordMatcher(withoutEndings(words));
-    const found = steps.reduce(
-      citing,
-      entries.filter(({ text }) => hasWords(text)),
+    const { entries, names } = (index ??= {
+      entries: entriesOf(library, guideName),
+      names: documentNames(library.docs),
+    });
+    const typed = readQuery(query);
+    // A title may hold a document's name or a number, which are then only words.
+    const isTitle = entries.some(
+      ({ item, title }) => item.kind === 'provision' && title === fold(query),
     );
-    // A bare "24" means an article sooner than a figure in some summary.
-    const rank = (entry: Entry): number =>
-      Number(words.split(' ').some(word => word === entry.steps[0]?.number));
+    const { criteria, words } = criteriaOf(typed, entries, isTitle ? [] : names);
+    const matches = rank(entries, criteria);
+    const entriesThat = (isComplete: boolean): LawEntry[] =>
+      matches.filter(match => match.isComplete === isComplete).map(match => match.entry);
+    const complete = entriesThat(true);
+    const isCitation = words.every(isNumber);
+    const isEnough = complete.length >= (isCitation ? 1 : FEW_RESULTS);
     return {
-      provisions: found.sort((a, b) => rank(b) - rank(a)).map(entry => entry.provision),
-      docs: found.length + steps.length === 0 ? docs.filter(doc => hasWords(textOf(doc))) : [],
+      entries: complete,
+      nearest: isEnough ? [] : entriesThat(false).slice(0, NEAREST_SHOWN),
+      words,
     };
   };
 }

@@ -1,38 +1,33 @@
-import { labelOf, type SearchableQuestion } from '../bank/question';
+import { labelOf, type ListedQuestion } from '../bank/question';
 import type { Question } from '../bank/schema';
-
-/**
- * Composes first, so that «й» stays one letter and a decomposed «ё» is caught. The database keeps
- * each question folded, so a change here needs a migration.
- */
-export function fold(text: string): string {
-  return text
-    .normalize('NFC')
-    .toLowerCase()
-    .replace(/ё/g, 'е')
-    .replace(/(\d),(?=\d)/g, '$1.')
-    .replace(/[\s№]+/g, ' ')
-    .trim();
-}
-
-/** Makes a test of whether a folded text holds every word of the query. */
-export function wordMatcher(query: string): (foldedText: string) => boolean {
-  const words = fold(query).split(' ');
-  return foldedText => words.every(word => foldedText.includes(word));
-}
+import { readQuery } from './query';
+import { fold } from './words';
 
 export function searchTextOf(question: Question): string {
-  return fold([labelOf(question), question.text, ...question.options].join(' '));
+  const wordings = [question, question.examWording].flatMap(wording =>
+    wording ? [wording.text, ...wording.options] : [],
+  );
+  return fold([labelOf(question), ...wordings].join(' '));
 }
 
-/** Keeps the list's order, except that the question with exactly the typed label comes first. */
+/**
+ * The questions whose folded text holds every word. They keep their order, except that the one
+ * with exactly the typed label comes first.
+ */
 export function findQuestions(
-  questions: SearchableQuestion[],
+  questions: ListedQuestion[],
   query: string,
-): SearchableQuestion[] {
-  const matches = wordMatcher(query);
-  const typed = fold(query);
-  return questions
-    .filter(({ searchText }) => matches(searchText))
-    .sort((a, b) => Number(b.label === typed) - Number(a.label === typed));
+  foldedTextOf: (question: ListedQuestion) => string,
+): ListedQuestion[] {
+  const words = readQuery(query);
+  if (words.length === 0) {
+    return questions;
+  }
+  const isLabelled = ({ label }: ListedQuestion): boolean =>
+    words.some(({ typed }) => typed === label);
+  const found = questions.filter(question => {
+    const text = foldedTextOf(question);
+    return words.every(({ pattern }) => pattern.test(text));
+  });
+  return [...new Set([...found.filter(isLabelled), ...found])];
 }
