@@ -1,84 +1,70 @@
-import type { Answer, Attempt } from '../domain/quiz/attempt';
-import type { QuizRequest } from '../domain/quiz/quizRequest';
-import type { AnsweredQuestion } from '../domain/quiz/result';
-import type { Database, Statement } from './database';
-import {
-  REFERENCE_COLUMNS,
-  REFERENCE_JOINS,
-  toReference,
-  type ReferenceRow,
-} from './lawReferences';
-import { putRows, queryIds, queryOne, type Row } from './sql';
+import { UNSEEN, type Progress } from '../domain/progress/progress';
+import { ticketOf, type Answer, type Attempt } from '../domain/quiz/attempt';
+import { mapValues } from '../utils/mapValues';
+import type { Database, Write } from './database';
+import { firstOf, fromJson, putRows, write, type Row } from './sql';
+import type { Tables } from './tables';
 
-export async function readAttempt(db: Database, id: string): Promise<Attempt> {
-  const [row, answers] = await Promise.all([
-    queryOne<Row<Omit<Attempt, 'answers'>>>(
-      db,
-      `SELECT attempts.*, request, questionIds
-       FROM attempts JOIN attemptPlans ON attemptId = id WHERE id = ?`,
-      [id],
-    ),
-    db.query<Row<Answer>>(
-      `SELECT questionId, topicId, chosenIndex, chosenText, isCorrect, answeredAt, effect
-       FROM attemptAnswers WHERE attemptId = ?`,
-      [id],
-    ),
-  ]);
+const NOT_COUNTED = mapValues(UNSEEN, () => null);
 
+const WITH_PLAN = `SELECT attempts.*, request, questionIds, wordings
+  FROM attempts JOIN attemptPlans ON attemptId = id`;
+
+type AttemptRow = Row<Omit<Attempt, 'answers'> & Tables['attempts']>;
+
+async function withAnswers(db: Database, { ticketNumber, ...row }: AttemptRow): Promise<Attempt> {
+  const answers = await db.query<Row<Answer>>(
+    `SELECT questionId, topicId, chosenIndex, chosenText, isCorrect, answeredAt, effect
+     FROM attemptAnswers WHERE attemptId = ?`,
+    [row.id],
+  );
   return {
     ...row,
     passed: row.passed === null ? null : row.passed === 1,
-    request: JSON.parse(row.request) as QuizRequest,
-    questionIds: JSON.parse(row.questionIds) as string[],
+    request: fromJson(row.request),
+    questionIds: fromJson(row.questionIds),
+    wordings: fromJson(row.wordings),
     answers: new Map(
       answers.map(answer => [answer.questionId, { ...answer, isCorrect: answer.isCorrect === 1 }]),
     ),
   };
 }
 
+export async function readAttempt(db: Database, id: string): Promise<Attempt> {
+  return withAnswers(db, firstOf(await db.query(`${WITH_PLAN} WHERE id = ?`, [id])));
+}
+
 export async function readAttemptInProgress(db: Database): Promise<Attempt | null> {
-  const [id] = await queryIds(db, "SELECT id FROM attempts WHERE state = 'inProgress'");
-  return id === undefined ? null : readAttempt(db, id);
+  const [row] = await db.query<AttemptRow>(`${WITH_PLAN} WHERE state = 'inProgress'`);
+  return row ? withAnswers(db, row) : null;
 }
 
-/** In the order they were asked. */
-export async function readAnsweredQuestions(
-  db: Database,
-  attempt: Attempt,
-): Promise<AnsweredQuestion[]> {
-  const rows = await db.query<ReferenceRow & { id: string; text: string }>(
-    `SELECT q.id, q.text, ${REFERENCE_COLUMNS}
-     FROM attemptAnswers a JOIN questions q ON q.id = a.questionId ${REFERENCE_JOINS}
-     WHERE a.attemptId = ?`,
-    [attempt.id],
-  );
-  const byId = new Map(rows.map(row => [row.id, row]));
-  return attempt.questionIds.flatMap(id => {
-    const [row, answer] = [byId.get(id), attempt.answers.get(id)];
-    return row && answer ? { id, text: row.text, law: toReference(row), answer } : [];
-  });
+export function putAttempt(attempt: Attempt): Write[] {
+  const { request, questionIds, wordings, answers, ...row } = attempt;
+  return putRows('attempts', [{ ...row, ticketNumber: ticketOf(attempt) }]);
 }
 
-export function putAttempt({ request, questionIds, answers, ...row }: Attempt): Statement[] {
-  return putRows('attempts', [row]);
+export function putPlan({ id, request, questionIds, wordings }: Attempt): Write[] {
+  return putRows('attemptPlans', [{ attemptId: id, request, questionIds, wordings }]);
 }
 
-export function putPlan({ id, request, questionIds }: Attempt): Statement[] {
-  return putRows('attemptPlans', [{ attemptId: id, request, questionIds }]);
-}
-
-export function putAnswers(attemptId: string, answers: Answer[]): Statement[] {
+/** Stores answers, the progress of those that were counted, and the attempt's place and time. */
+export function putPicks(
+  { id: attemptId, position, elapsedMs, lastActionAt }: Attempt,
+  picks: { answer: Answer; progress?: Progress }[],
+): Write[] {
+  const place = { attemptId, position, elapsedMs, lastActionAt };
   return putRows(
-    'attemptAnswers',
-    answers.map(answer => ({ ...answer, attemptId })),
+    'picks',
+    picks.map(({ answer, progress = NOT_COUNTED }) => ({ ...place, ...answer, ...progress })),
   );
 }
 
-export function deleteEndedAttempts(): Statement[] {
+export function deleteEndedAttempts(): Write[] {
   const ended = "FROM attempts WHERE state <> 'inProgress'";
   return [
-    { sql: `DELETE FROM attemptAnswers WHERE attemptId IN (SELECT id ${ended})` },
-    { sql: `DELETE FROM attemptPlans WHERE attemptId IN (SELECT id ${ended})` },
-    { sql: `DELETE ${ended}` },
-  ];
+    `DELETE FROM attemptAnswers WHERE attemptId IN (SELECT id ${ended})`,
+    `DELETE FROM attemptPlans WHERE attemptId IN (SELECT id ${ended})`,
+    `DELETE ${ended}`,
+  ].map(sql => write('attempts', sql));
 }

@@ -1,13 +1,12 @@
+import type { InstalledBank } from '../domain/bank/installed';
 import type { TopicSummary } from '../domain/bank/question';
-import type { Bank, BankHeader, Category } from '../domain/bank/schema';
+import type { Category, GuideSection } from '../domain/bank/schema';
 import type { Database } from './database';
 import type { Row } from './sql';
 
 /** Holds for a topic `t` that a category offers today. It takes the category's id. */
 export const IS_TOPIC_OFFERED =
   't.questionCount > 0 AND (t.categoryId IS NULL OR t.categoryId = ?)';
-
-export type InstalledBank = BankHeader & Pick<Bank, 'about' | 'lawAsOf' | 'categories'>;
 
 export async function readInstalledBank(db: Database): Promise<InstalledBank | null> {
   const [[header], categories] = await Promise.all([
@@ -25,4 +24,8 @@ export async function readTopics(db: Database, categoryId: string): Promise<Topi
     [categoryId],
   );
   return rows.map(row => ({ ...row, extra: row.extra === 1 }));
+}
+
+export function readGuide(db: Database): Promise<GuideSection[]> {
+  return db.query('SELECT title, text, topicId FROM guide ORDER BY position');
 }

@@ -1,11 +1,13 @@
+import { BANK_READER } from '../domain/bank/installed';
 import type { Bank } from '../domain/bank/schema';
 import { searchTextOf } from '../domain/search/questionSearch';
 import type { Instant } from '../domain/time';
-import type { Statement } from './database';
-import { putRows } from './sql';
+import type { Write } from './database';
+import { putRows, write } from './sql';
+import type { Tables } from './tables';
 
 /** Topics and questions that the bank no longer has stay, since the user's history names them. */
-function replaceQuestions({ topics, questions }: Pick<Bank, 'topics' | 'questions'>): Statement[] {
+function replaceQuestions({ topics, questions }: Pick<Bank, 'topics' | 'questions'>): Write[] {
   const outline = [...topics]
     .sort((a, b) => a.sortOrder - b.sortOrder)
     .map(topic => ({
@@ -15,8 +17,8 @@ function replaceQuestions({ topics, questions }: Pick<Bank, 'topics' | 'question
         .sort((a, b) => a.number - b.number),
     }));
   return [
-    { sql: 'UPDATE topics SET questionCount = 0' },
-    { sql: 'UPDATE questions SET retired = 1' },
+    write('bank', 'UPDATE topics SET questionCount = 0'),
+    write('bank', 'UPDATE questions SET retired = 1'),
     ...putRows(
       'topics',
       outline.map(({ topic, own }, position) => ({
@@ -39,34 +41,38 @@ function replaceQuestions({ topics, questions }: Pick<Bank, 'topics' | 'question
   ];
 }
 
-function replaceImages(images: Bank['images']): Statement[] {
+function replaceImages(images: Bank['images']): Write[] {
+  const ofRetired = 'SELECT imageUrl FROM questions WHERE retired = 1 AND imageUrl IS NOT NULL';
   return [
-    {
-      sql: `DELETE FROM images WHERE key NOT IN
-        (SELECT imageUrl FROM questions WHERE retired = 1 AND imageUrl IS NOT NULL)`,
-    },
+    write('bank', `DELETE FROM images WHERE key NOT IN (${ofRetired})`),
     // One statement each, since an image can be a megabyte.
     ...Object.entries(images).flatMap(([key, dataUrl]) => putRows('images', [{ key, dataUrl }])),
   ];
 }
 
-function replaceInFileOrder(table: string, records: object[]): Statement[] {
-  const rows = records.map((record, position) => ({ ...record, position }));
-  return [{ sql: `DELETE FROM ${table}` }, ...putRows(table, rows)];
+function replaceAll<Table extends keyof Tables>(table: Table, rows: Tables[Table][]): Write[] {
+  return [write('bank', `DELETE FROM ${table}`), ...putRows(table, rows)];
+}
+
+function inFileOrder<Item>(items: Item[]): (Item & { position: number })[] {
+  return items.map((item, position) => ({ ...item, position }));
 }
 
 export function replaceContent(
   bank: Bank,
   receipt: { checksum: string | null; installedAt: Instant },
-): Statement[] {
-  const { categories, topics, questions, images, lawDocs, provisions, ...header } = bank;
+): Write[] {
+  const { categories, topics, questions, images, tickets, ...rest } = bank;
+  const { lawDocs, provisions, glossary, guide, ...header } = rest;
   return [
-    { sql: 'DELETE FROM categories' },
-    ...putRows('categories', categories),
+    ...replaceAll('categories', categories),
     ...replaceQuestions({ topics, questions }),
     ...replaceImages(images),
-    ...replaceInFileOrder('lawDocs', lawDocs),
-    ...replaceInFileOrder('provisions', provisions),
-    ...putRows('bankVersions', [{ ...header, ...receipt }]),
+    ...replaceAll('tickets', tickets),
+    ...replaceAll('lawDocs', inFileOrder(lawDocs)),
+    ...replaceAll('provisions', inFileOrder(provisions)),
+    ...replaceAll('glossary', inFileOrder(glossary)),
+    ...replaceAll('guide', inFileOrder(guide)),
+    ...putRows('bankVersions', [{ ...header, ...receipt, reader: BANK_READER }]),
   ];
 }

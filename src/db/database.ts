@@ -13,7 +13,21 @@ export interface SqlDriver {
   batch(statements: Statement[], onProgress?: (share: number) => void): Promise<void>;
 }
 
-export interface Database extends SqlDriver {
+/** What a write changes, and a read depends on. Marks are stars and notes. */
+export type Subject = 'bank' | 'attempts' | 'progress' | 'marks' | 'readMarks';
+
+export interface Write extends Statement {
+  subjects: Subject[];
+}
+
+export interface Database extends Pick<SqlDriver, 'query'> {
+  /** Commits the writes together, and then tells the listener their subjects. */
+  batch(writes: Write[], onProgress?: (share: number) => void): Promise<void>;
   /** Runs jobs one at a time, so that what a job has read still holds when it writes. */
   exclusively<Result>(job: () => Promise<Result>): Promise<Result>;
+}
+
+/** Whether SQLite found the file itself broken, which no retry can mend. */
+export function isDamage(error: unknown): boolean {
+  return /malformed|corrupt|not a database|unsupported file format/i.test(String(error));
 }

@@ -6,30 +6,31 @@ import {
   toReference,
   type ReferenceRow,
 } from './lawReferences';
-import { PROGRESS_JOIN, toProgress, type ProgressRow } from './progress';
 import { toQuestion } from './questions';
-import { queryOne, type Row } from './sql';
+import { firstOf, type Row } from './sql';
 
-type FullRow = Row<Omit<FullQuestion, 'law' | 'progress'>> & ReferenceRow & ProgressRow;
+type FullRow = Row<Omit<FullQuestion, 'law' | 'terms'>> &
+  ReferenceRow & { term: string | null; meaning: string };
 
 export async function readFullQuestion(db: Database, id: string): Promise<FullQuestion> {
-  const row = await queryOne<FullRow>(
-    db,
-    `SELECT q.*, p.*, t.title AS topicTitle, i.dataUrl AS image, ${REFERENCE_COLUMNS}
+  // A row for each of its terms, so that the whole question is one read.
+  const rows = await db.query<FullRow>(
+    `SELECT q.*, t.title AS topicTitle, i.dataUrl AS image, g.term, g.meaning, ${REFERENCE_COLUMNS}
      FROM questions q
-     JOIN topics t ON t.id = q.topicId
+     LEFT JOIN topics t ON t.id = q.topicId
      LEFT JOIN images i ON i.key = q.imageUrl
-     ${PROGRESS_JOIN} ${REFERENCE_JOINS}
+     LEFT JOIN glossary g ON instr(q.termIds, '"' || g.id || '"') > 0
+     ${REFERENCE_JOINS}
      WHERE q.id = ?`,
     [id],
   );
-
+  const row = firstOf(rows);
   return {
     ...toQuestion(row),
     retired: row.retired === 1,
     topicTitle: row.topicTitle,
     image: row.image,
     law: toReference(row),
-    progress: toProgress(row),
+    terms: rows.flatMap(({ term, meaning }) => (term === null ? [] : { term, meaning })),
   };
 }

@@ -1,27 +1,40 @@
-import type { LawChange, LawDoc, Provision, Question } from '../domain/bank/schema';
+import type { LawChange, LawDoc, Provision, Question, Term } from '../domain/bank/schema';
 import type { LawLibrary } from '../domain/law/law';
 import type { Progress } from '../domain/progress/progress';
 import type { Instant } from '../domain/time';
-import type { Database, Statement } from './database';
+import { readGuide } from './bank';
+import type { Database, Write } from './database';
 import { PROGRESS_JOIN, toProgress, type ProgressRow } from './progress';
 import { IS_OFFERED, toQuestion } from './questions';
-import { putRows, queryIds, type Row } from './sql';
+import { fromJson, putRows, queryIds, write, type Row } from './sql';
 
 export interface ProvisionQuestion extends Pick<Question, 'id' | 'text'> {
   progress: Progress;
 }
 
+function toProvision(row: Row<Provision>): Provision {
+  return {
+    ...row,
+    mustRead: row.mustRead === 1,
+    change: fromJson<LawChange | null>(row.change),
+    keywords: fromJson(row.keywords),
+    relatedIds: fromJson(row.relatedIds),
+  };
+}
+
 export async function readLawLibrary(db: Database): Promise<LawLibrary> {
-  const [docs, rows] = await Promise.all([
-    db.query<LawDoc>('SELECT * FROM lawDocs ORDER BY position'),
+  const [docRows, provisionRows, glossary, guide] = await Promise.all([
+    db.query<Row<LawDoc>>('SELECT * FROM lawDocs ORDER BY position'),
     db.query<Row<Provision>>('SELECT * FROM provisions ORDER BY position'),
+    db.query<Term>('SELECT * FROM glossary ORDER BY position'),
+    readGuide(db),
   ]);
-  const provisions = rows.flatMap(row => {
+  const docs = docRows.map((row): LawDoc => ({ ...row, aliases: fromJson(row.aliases) }));
+  const provisions = provisionRows.flatMap(row => {
     const doc = docs.find(({ id }) => id === row.lawDocId);
-    const change = row.change === null ? null : (JSON.parse(row.change) as LawChange);
-    return doc ? { ...row, doc, change, mustRead: row.mustRead === 1 } : [];
+    return doc ? { ...toProvision(row), doc } : [];
   });
-  return { docs, provisions };
+  return { docs, provisions, glossary, guide };
 }
 
 export async function readProvisionQuestions(
@@ -54,18 +67,14 @@ export async function readReadMarks(db: Database): Promise<Set<string>> {
 }
 
 /** A mark keeps the summary that was read, so that an install can tell when it is out of date. */
-export function setReadMark(
-  { id, summary }: Provision,
-  isRead: boolean,
-  readAt: Instant,
-): Statement[] {
+export function setReadMark({ id, summary }: Provision, isRead: boolean, readAt: Instant): Write[] {
   return isRead
     ? putRows('provisionReads', [{ provisionId: id, summary, readAt }])
-    : [{ sql: 'DELETE FROM provisionReads WHERE provisionId = ?', params: [id] }];
+    : [write('readMarks', 'DELETE FROM provisionReads WHERE provisionId = ?', [id])];
 }
 
-export function clearOutdatedReadMarks(): Statement[] {
+export function clearOutdatedReadMarks(): Write[] {
   const sql = `DELETE FROM provisionReads
     WHERE summary <> (SELECT v.summary FROM provisions v WHERE v.id = provisionId)`;
-  return [{ sql }];
+  return [write('readMarks', sql)];
 }

@@ -1,7 +1,7 @@
 import { isBlank } from '../domain/progress/note';
 import type { Instant } from '../domain/time';
-import type { Database, Statement } from './database';
-import { putRows } from './sql';
+import type { Database, Write } from './database';
+import { putRows, write } from './sql';
 
 /** Each note's text by its question's id. */
 export async function readNotes(db: Database): Promise<Map<string, string>> {
@@ -12,8 +12,8 @@ export async function readNotes(db: Database): Promise<Map<string, string>> {
 }
 
 /** Blank text deletes the note. */
-export function saveNote(questionId: string, text: string, updatedAt: Instant): Statement[] {
+export function saveNote(questionId: string, text: string, updatedAt: Instant): Write[] {
   return isBlank(text)
-    ? [{ sql: 'DELETE FROM notes WHERE questionId = ?', params: [questionId] }]
+    ? [write('marks', 'DELETE FROM notes WHERE questionId = ?', [questionId])]
     : putRows('notes', [{ questionId, text, updatedAt }]);
 }

@@ -1,11 +1,14 @@
 import { createQueue } from '../utils/queue';
-import type { Database, SqlDriver } from './database';
+import type { Database, SqlDriver, Subject } from './database';
 import { MIGRATIONS } from './migrations';
 
 export class NewerDatabaseError extends Error {}
 
 /** Brings the schema up to date in one transaction. A newer app's database is left untouched. */
-export async function prepareDatabase(driver: SqlDriver): Promise<Database> {
+export async function prepareDatabase(
+  driver: SqlDriver,
+  onCommit?: (subjects: Subject[]) => void,
+): Promise<Database> {
   const [stored] = await driver.query<{ user_version: number }>('PRAGMA user_version');
   const version = stored?.user_version ?? 0;
   if (version > MIGRATIONS.length) {
@@ -20,7 +23,10 @@ export async function prepareDatabase(driver: SqlDriver): Promise<Database> {
   }
   return {
     query: (sql, params) => driver.query(sql, params),
-    batch: (statements, onProgress) => driver.batch(statements, onProgress),
+    async batch(writes, onProgress) {
+      await driver.batch(writes, onProgress);
+      onCommit?.([...new Set(writes.flatMap(write => write.subjects))]);
+    },
     exclusively: createQueue(),
   };
 }

@@ -1,6 +1,7 @@
 import { Phone } from '../../test/support/phone';
 import { ENGINES } from '../../test/support/sqlite';
 import { dumpTables } from '../../test/support/tables';
+import { missesOf } from '../domain/progress/progress';
 import { deleteEndedAttempts } from './attempts';
 import { setStar } from './favourites';
 import { resetMistakes } from './mistakes';
@@ -43,7 +44,13 @@ describe.each(ENGINES)('on %s', (_, open) => {
     const cleared = { isInMistakes: 0, correctStreak: 0, clearedAt: null };
     expect(await dumpTables(phone.db)).toEqual({
       ...before,
-      questionProgress: before.questionProgress.map(row => ({ ...row, ...cleared })),
+      questionProgress: before.questionProgress.map(row => ({
+        ...row,
+        ...cleared,
+        forgivenMisses: row.timesSeen - row.timesCorrect,
+      })),
     });
+    await phone.sit(['s1', 'a2'], '--');
+    expect(missesOf(await phone.progressOf('a2'))).toBe(1);
   });
 });

@@ -1,6 +1,10 @@
-import type { Database, SqlValue, Statement } from './database';
+import { idsOf } from '../domain/lists';
+import type { SqlDriver, SqlValue, Statement, Subject, Write } from './database';
+import { SUBJECTS_OF, type Tables } from './tables';
 
 const MAX_PARAMETERS = 999;
+
+type Reader = Pick<SqlDriver, 'query'>;
 
 type Column<Value> = Value extends boolean ? 0 | 1 : Value extends object ? string : Value;
 
@@ -14,6 +18,11 @@ function toColumn(value: unknown): SqlValue {
   return typeof value === 'boolean' ? Number(value) : JSON.stringify(value);
 }
 
+/** Reads back a list or an object that a column holds as JSON. */
+export function fromJson<Value>(column: string | NoInfer<Value & null>): Value {
+  return JSON.parse(column ?? 'null') as Value;
+}
+
 function chunks<Item>(items: Item[], size: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
     items.slice(index * size, (index + 1) * size),
@@ -24,14 +33,24 @@ function placeholders(values: unknown[]): string {
   return `(${values.map(() => '?').join()})`;
 }
 
-/** Inserts or replaces records of one shape, whose field names are the table's column names. */
-export function putRows(table: string, records: object[]): Statement[] {
+export function write(subject: Subject, sql: string, params?: SqlValue[]): Write {
+  return { subjects: [subject], sql, params };
+}
+
+/** Completes an INSERT with records of one shape, whose field names are the column names. */
+export function insertions(insertInto: string, records: object[]): Statement[] {
   const columns = Object.keys(records[0] ?? {});
   return chunks(records, Math.floor(MAX_PARAMETERS / columns.length)).map(chunk => ({
-    sql: `INSERT OR REPLACE INTO ${table} (${columns.join()})
+    sql: `${insertInto} (${columns.join()})
       VALUES ${Array(chunk.length).fill(placeholders(columns)).join()}`,
     params: chunk.flatMap(record => columns.map(column => toColumn(Reflect.get(record, column)))),
   }));
+}
+
+/** Inserts or replaces whole rows. */
+export function putRows<Table extends keyof Tables>(table: Table, rows: Tables[Table][]): Write[] {
+  const subjects = SUBJECTS_OF[table];
+  return insertions(`INSERT OR REPLACE INTO ${table}`, rows).map(each => ({ ...each, subjects }));
 }
 
 /** Completes SQL that ends in "IN" with any number of ids, in as many statements as that takes. */
@@ -43,7 +62,7 @@ export function withIds(sql: string, ids: string[]): { sql: string; params: stri
 }
 
 export async function queryWithIds<Found>(
-  db: Database,
+  db: Reader,
   sql: string,
   ids: string[],
 ): Promise<Found[]> {
@@ -53,31 +72,25 @@ export async function queryWithIds<Found>(
   return pages.flat();
 }
 
-export async function queryIds(
-  db: Database,
-  sql: string,
-  params: string[] = [],
-): Promise<string[]> {
-  const rows = await db.query<{ id: string }>(sql, params);
-  return rows.map(row => row.id);
+export async function queryIds(db: Reader, sql: string, params: string[] = []): Promise<string[]> {
+  return idsOf(await db.query(sql, params));
 }
 
 /** For a row that must be there. */
-export async function queryOne<Found>(db: Database, sql: string, params: string[]): Promise<Found> {
-  const [row] = await db.query<Found>(sql, params);
+export function firstOf<Found>([row]: Found[]): Found {
   if (!row) {
     throw new Error('A row is missing from the database');
   }
   return row;
 }
 
-export async function queryCount(db: Database, source: string, params: string[]): Promise<number> {
-  const row = await queryOne<{ count: number }>(db, `SELECT COUNT(*) AS count ${source}`, params);
-  return row.count;
+export async function queryCount(db: Reader, source: string, params: string[]): Promise<number> {
+  const rows = await db.query<{ count: number }>(`SELECT COUNT(*) AS count ${source}`, params);
+  return firstOf(rows).count;
 }
 
 export async function queryCountsBy(
-  db: Database,
+  db: Reader,
   column: string,
   source: string,
   params: string[],

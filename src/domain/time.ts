@@ -15,10 +15,12 @@ export function hoursBefore(instant: Instant, hours: number): Instant {
   return moment.utc(Date.parse(instant)).subtract(hours, 'hours').toISOString();
 }
 
-/** The local midnight that opens a span of so many calendar days, the last of them today. */
-export function startOfLastDays(now: Instant, days: number): Instant {
-  return moment(Date.parse(now))
-    .subtract(days - 1, 'days')
-    .startOf('day')
-    .toISOString();
+/** The local midnight that opens a day: 0 is today, −1 yesterday and 1 tomorrow. */
+export function startOfDay(now: Instant, day: number): Instant {
+  return moment(Date.parse(now)).add(day, 'days').startOf('day').toISOString();
+}
+
+/** A time stored beyond this came from a wrong clock, so nothing may wait for it. */
+export function horizonOf(now: Instant): Instant {
+  return hoursBefore(now, -24);
 }

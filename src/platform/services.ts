@@ -4,7 +4,7 @@ import type { BankApi } from './bankApi';
 import type { CrashReporter } from './crashReporter';
 
 export interface KeyValueStorage {
-  getItem(key: string): Promise<string | null>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
 }
@@ -24,7 +24,8 @@ export interface BundledBank {
 
 /** Everything that the app needs from the world outside. An entry point hands it to App. */
 export interface Services {
-  openDatabase(): Promise<SqlDriver>;
+  /** Opens the app's first database, or the one of this name that a repair has made. */
+  openDatabase(name?: string): Promise<SqlDriver>;
   keyValues: KeyValueStorage;
   bundledBank: BundledBank;
   bankApi: BankApi;

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand';
+import type { Write } from '../db/database';
+import type { LawReference } from '../domain/law/law';
 import type { IconName } from '../theme/icons';
 
 export type Choice = 'confirm' | 'alternative' | 'dismiss';
@@ -10,58 +11,63 @@ export interface Prompt {
   message: string;
   /** The buttons' labels. */
   choices: { confirm: string } & Partial<Record<Choice, string>>;
+  /** The choice that stands out, if it is not `confirm`. */
+  advised?: Choice;
   isDestructive?: boolean;
 }
 
+/** A sheet, or a dialog that has content of its own. */
+export type Panel =
+  | { kind: 'category' }
+  | { kind: 'note'; questionId: string }
+  | { kind: 'law'; law: LawReference }
+  | { kind: 'picture'; dataUrl: string; aspectRatio: number }
+  | { kind: 'update' };
+
+export interface ToastMessage {
+  message: string;
+  /** What its Undo button writes. */
+  undo?: Write[];
+}
+
 interface OverlayState {
-  /** A sheet, or a dialog that has content of its own. */
-  panel: ReactNode;
+  panel: Panel | null;
   /** Shown above the panel, one at a time. */
-  prompts: (Prompt & { choose(choice: Choice): void })[];
-  toast: { message: string } | null;
-  /** Rises whenever something new may have come under the user's finger. */
-  scene: number;
+  prompts: Prompt[];
+  toast: ToastMessage | null;
 }
 
 export interface OverlayStore extends StoreApi<OverlayState> {
-  present(panel: ReactNode): void;
+  present(panel: Panel): void;
   close(): void;
   ask(prompt: Prompt): Promise<Choice>;
+  choose(prompt: Prompt, choice: Choice): void;
   dismissPrompts(): void;
-  /** Ignores taps for a moment. Opening or closing an overlay does so by itself. */
-  shield(): void;
-  toast(message: string): void;
+  toast(message: string, undo?: Write[]): void;
+  hideToast(): void;
 }
 
 export function createOverlayStore(): OverlayStore {
-  const store = createStore<OverlayState>(() => ({
-    panel: null,
-    prompts: [],
-    toast: null,
-    scene: 0,
-  }));
+  const store = createStore<OverlayState>(() => ({ panel: null, prompts: [], toast: null }));
+  const askers = new WeakMap<Prompt, (choice: Choice) => void>();
 
-  function changeScene(change: Partial<OverlayState>): void {
-    store.setState(({ scene }) => ({ ...change, scene: scene + 1 }));
+  function choose(prompt: Prompt, choice: Choice): void {
+    store.setState(({ prompts }) => ({ prompts: prompts.filter(other => other !== prompt) }));
+    askers.get(prompt)?.(choice);
   }
 
   return {
     ...store,
-    present: panel => changeScene({ panel }),
-    close: () => changeScene({ panel: null }),
-    shield: () => changeScene({}),
-    toast: message => store.setState({ toast: { message } }),
-    dismissPrompts: () => store.getState().prompts.forEach(prompt => prompt.choose('dismiss')),
+    choose,
+    present: panel => store.setState({ panel, toast: null }),
+    close: () => store.setState({ panel: null }),
+    toast: (message, undo) => store.setState({ toast: { message, undo } }),
+    hideToast: () => store.setState({ toast: null }),
+    dismissPrompts: () => store.getState().prompts.forEach(prompt => choose(prompt, 'dismiss')),
     ask: prompt =>
       new Promise(resolve => {
-        const entry = {
-          ...prompt,
-          choose(choice: Choice): void {
-            changeScene({ prompts: store.getState().prompts.filter(other => other !== entry) });
-            resolve(choice);
-          },
-        };
-        changeScene({ prompts: [...store.getState().prompts, entry] });
+        askers.set(prompt, resolve);
+        store.setState(({ prompts }) => ({ prompts: [...prompts, prompt], toast: null }));
       }),
   };
 }

@@ -1,22 +1,27 @@
+import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
-import type { InstalledBank } from '../db/bank';
 import type { Database } from '../db/database';
 import { prepareDatabase } from '../db/open';
+import type { InstalledBank } from '../domain/bank/installed';
+import type { CrashReporter } from '../platform/crashReporter';
 import type { Services } from '../platform/services';
 import { installBundledBank } from '../services/bank/installBundledBank';
-import { hasResumeMarker, setResumeMarker } from '../services/quiz/resumeMarker';
 import { createOverlayStore, type OverlayStore } from './overlay';
+import { createQueryCache, invalidate } from './queryCache';
 import { attemptInProgress, createQuizStore, type QuizStore } from './quiz';
 import type { SettingsStore } from './settings';
+import { createStopwatchStore, type StopwatchStore } from './stopwatch';
 import { createUpdateStore, type UpdateStore } from './update';
 
 /** The open database and the stores of one run of the app. */
 export interface Runtime {
   services: Services;
   db: Database;
+  queries: QueryClient;
   bank: StoreApi<InstalledBank>;
   settings: SettingsStore;
   connection: StoreApi<{ isOnline: boolean }>;
+  stopwatch: StopwatchStore;
   quiz: QuizStore;
   update: UpdateStore;
   overlay: OverlayStore;
@@ -24,20 +29,26 @@ export interface Runtime {
   hasAbandonedAttempt: boolean;
 }
 
-async function restoreQuiz(db: Database, services: Services): Promise<QuizStore> {
-  const quiz = createQuizStore(db, services);
+async function restoreQuiz(
+  quiz: QuizStore,
+  settings: SettingsStore,
+  reporter: CrashReporter,
+): Promise<void> {
+  const report = (error: unknown): void => reporter.report(error, 'storage');
   quiz.subscribe((state, previous) => {
-    const attemptId = attemptInProgress(state)?.id;
-    if (attemptId !== attemptInProgress(previous)?.id) {
-      setResumeMarker(services.keyValues, attemptId ?? null);
+    const attemptId = attemptInProgress(state)?.id ?? null;
+    const marked = previous.attempt
+      ? attemptInProgress(previous)?.id
+      : settings.getState().resumeAttemptId;
+    if (attemptId !== marked) {
+      settings.save('resumeAttemptId', attemptId).catch(report);
     }
   });
   // The first tick ends an overdue attempt. The marker says whether Home should wait for that.
-  const checking = quiz.tick().catch(error => services.crashReporter.report(error, 'storage'));
-  if (await hasResumeMarker(services.keyValues)) {
+  const checking = quiz.tick().catch(report);
+  if (settings.getState().resumeAttemptId !== null) {
     await checking;
   }
-  return quiz;
 }
 
 export async function launchRuntime(
@@ -45,13 +56,21 @@ export async function launchRuntime(
   settings: SettingsStore,
   onInstallProgress: (share: number) => void,
 ): Promise<Runtime> {
-  const [db] = await Promise.all([services.openDatabase().then(prepareDatabase), settings.load()]);
+  // Settings name the database, so the app must not go on without them.
+  await settings.load();
+  const driver = await services.openDatabase(settings.getState().database ?? undefined);
+  const queries = createQueryCache(services.crashReporter);
+  const db = await prepareDatabase(driver, subjects => invalidate(queries, subjects));
   const installed = await installBundledBank(db, services, onInstallProgress);
   const bank = createStore(() => installed.bank);
-  const quiz = await restoreQuiz(db, services);
+  const stopwatch = createStopwatchStore(services.clock);
+  const quiz = createQuizStore(db, stopwatch, services);
+  await restoreQuiz(quiz, settings, services.crashReporter);
   return {
     services,
     db,
+    queries,
+    stopwatch,
     bank,
     settings,
     quiz,

@@ -7,12 +7,15 @@ interface Settings {
   categoryId: string | null;
   language: string | null;
   lastUpdateCheck: Instant | null;
+  /** Hints that launch should wait for a paused attempt. The database is the truth. */
+  resumeAttemptId: string | null;
+  /** The file that a repair has put in the place of the first one. */
+  database: string | null;
 }
 
 export interface SettingsStore extends StoreApi<Settings> {
-  /** A setting that cannot be read stays unset, and the user is asked again. */
   load(): Promise<void>;
-  save(name: keyof Settings, value: string): Promise<void>;
+  save(name: keyof Settings, value: string | null): Promise<void>;
 }
 
 export function createSettingsStore(storage: KeyValueStorage): SettingsStore {
@@ -20,18 +23,16 @@ export function createSettingsStore(storage: KeyValueStorage): SettingsStore {
     categoryId: null,
     language: null,
     lastUpdateCheck: null,
+    resumeAttemptId: null,
+    database: null,
   }));
   return {
     ...store,
     async load() {
-      await Promise.all(
-        Object.keys(store.getState()).map(async name =>
-          store.setState({ [name]: await storage.getItem(name).catch(() => null) }),
-        ),
-      );
+      store.setState(await storage.getMany(Object.keys(store.getState())));
     },
     async save(name, value) {
-      await storage.setItem(name, value);
+      await (value === null ? storage.removeItem(name) : storage.setItem(name, value));
       store.setState({ [name]: value });
     },
   };

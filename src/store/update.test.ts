@@ -103,6 +103,14 @@ test('a version that is not higher is never downloaded', async () => {
   expect(phone.stored.get('lastUpdateCheck')).toBe(phone.now);
 });
 
+test('the version that an older app installed is downloaded once more', async () => {
+  await phone.db.batch([{ sql: 'UPDATE bankVersions SET version = 2, reader = 1' }]);
+  await phone.relaunch();
+  publish();
+  expect(await phone.update.check()).toMatchObject({ kind: 'updated' });
+  expect(await phone.update.check()).toEqual({ kind: 'upToDate' });
+});
+
 test('a newer format asks for a newer app', async () => {
   publish({ file: JSON.stringify({ format: 2 }) });
   expect(await phone.update.check()).toEqual({ kind: 'needsNewerApp' });

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { InstalledBank } from '../db/bank';
 import type { Database } from '../db/database';
+import type { InstalledBank } from '../domain/bank/installed';
 import { toInstant } from '../domain/time';
 import type { Services } from '../platform/services';
 import { fetchUpdate, type FetchedUpdate } from '../services/bank/fetchUpdate';
@@ -15,7 +15,8 @@ interface UpdateStep {
 }
 
 export type UpdateOutcome =
-  | { kind: Exclude<FetchedUpdate['kind'], 'verified'> | 'notSaved' }
+  | { kind: Exclude<FetchedUpdate['kind'], 'verified'> }
+  | { kind: 'notSaved'; cause: unknown }
   | { kind: 'updated'; report: InstallReport };
 
 export interface UpdateStore extends StoreApi<{ step: UpdateStep | null }> {
@@ -49,7 +50,7 @@ export function createUpdateStore({
 
   async function update(signal: AbortSignal): Promise<UpdateOutcome | null> {
     const fetched = await fetchUpdate(services.bankApi, {
-      installedVersion: bank.getState().version,
+      installed: bank.getState(),
       signal,
       onProgress: share => show('downloading', share),
     });
@@ -72,7 +73,7 @@ export function createUpdateStore({
       return { kind: 'updated', report: installed };
     } catch (error) {
       report(error);
-      return { kind: 'notSaved' };
+      return { kind: 'notSaved', cause: error };
     }
   }
 
@@ -86,7 +87,7 @@ export function createUpdateStore({
       if (outcome?.kind === 'updated') {
         bank.setState(outcome.report.bank);
         if (outcome.report.hasAbandonedAttempt) {
-          quiz.setState({ sitting: null });
+          quiz.setState({ attempt: null });
         }
       }
       if (outcome?.kind === 'updated' || outcome?.kind === 'upToDate') {

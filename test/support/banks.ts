@@ -81,3 +81,31 @@ export function edited(bank, edits = {}, fields = {}) {
     .map(before => ({ ...before, ...edits[before.id] }));
   return { ...bank, version: bank.version + 1, questions, ...fields };
 }
+
+/** The small bank with all that a bank may add: second wordings, tickets, terms and a guide. */
+export function fullBank(fields = {}) {
+  const bank = smallBank({ examQuestionCount: 5 });
+  const [storage, use] = bank.provisions;
+  const examWordingOf = ({ id }) => ({
+    text: `Ticket text of ${id}:`,
+    options: [`False for ${id}`, `True for ${id}`, `Also false for ${id}`],
+    correctIndex: 1,
+  });
+  return {
+    ...bank,
+    questions: bank.questions.map(each =>
+      each.categoryId
+        ? each
+        : { ...each, examWording: examWordingOf(each), termIds: each.id === 'a1' ? ['safe'] : [] },
+    ),
+    provisions: [storage, { ...use, relatedIds: ['storage'] }],
+    tickets: [
+      { number: 1, questionIds: ['a1', 'a2', 'b1', 'b2', 'b3'] },
+      { number: 2, questionIds: ['a3', 'a4', 'b4', 'b5', 'b6'] },
+    ],
+    glossary: [{ id: 'safe', term: 'Strongbox', meaning: 'A safe.', provisionId: 'storage' }],
+    guide: [{ title: 'Commands', text: 'Wait for each.', topicId: 'handling' }],
+    examNote: 'Read every option.',
+    ...fields,
+  };
+}

@@ -25,3 +25,4 @@ export const launchOptions = {
 };
 
 export const PHONE = { width: 390, height: 844 };
+export const SMALL_PHONE = { width: 360, height: 640 };

@@ -1,5 +1,9 @@
+import { readFullQuestion } from '../../src/db/fullQuestion';
 import { readMistakes } from '../../src/db/mistakes';
-import { readStandings } from '../../src/db/progress';
+import { readOverview } from '../../src/db/overview';
+import { readProgress } from '../../src/db/progress';
+import { wordingOf } from '../../src/domain/bank/wording';
+import { currentIdOf, wordingIn } from '../../src/domain/quiz/attempt';
 import { seededRandom } from '../../src/domain/random';
 import { toInstant } from '../../src/domain/time';
 import { launchRuntime } from '../../src/store/runtime';
@@ -10,34 +14,54 @@ import { openCurrentSqlite } from './sqlite';
 /** The app below its screens, on real SQLite, with a clock that the test moves. */
 export class Phone {
   time = Date.parse('2027-03-10T09:00:00Z');
+  /** How far the wall clock has been set from the true time. */
+  clockError = 0;
+  /** How long the monotonic clock has slept. */
+  slept = 0;
   stored = new Map();
   reports = [];
 
-  static async start({ open = openCurrentSqlite, bank = smallBank(), file, ...services } = {}) {
+  /** A phone on which the app has not been launched yet. */
+  static create({ open = openCurrentSqlite, bank = smallBank(), file, ...services } = {}) {
     const phone = new Phone();
+    const drivers = new Map();
     let ids = 0;
-    phone.driver = await open(file);
     phone.services = {
-      openDatabase: async () => phone.driver,
+      async openDatabase(name) {
+        drivers.set(name, drivers.get(name) ?? (await open(name ? undefined : file)));
+        return (phone.driver = drivers.get(name));
+      },
       keyValues: {
-        getItem: async key => phone.stored.get(key) ?? null,
+        getMany: async keys =>
+          Object.fromEntries(keys.map(key => [key, phone.stored.get(key) ?? null])),
         setItem: async (key, value) => phone.stored.set(key, value),
         removeItem: async key => phone.stored.delete(key),
       },
       crashReporter: { report: (error, area) => phone.reports.push({ error, area }) },
-      clock: { now: () => phone.time },
+      clock: { now: () => phone.time + phone.clockError, uptime: () => phone.time - phone.slept },
       random: seededRandom(7),
-      newId: () => `attempt-${++ids}`,
+      newId: () => `${file ? 'later' : 'attempt'}-${++ids}`,
       ...services,
     };
-    await phone.relaunch(bank);
+    phone.bundle(bank);
     return phone;
+  }
+
+  static async start(options) {
+    const phone = Phone.create(options);
+    await phone.relaunch();
+    return phone;
+  }
+
+  bundle(bank) {
+    this.bundled = bank;
+    this.services.bundledBank = { version: bank.version, read: () => bank };
   }
 
   /** A kill and a new launch, of an app that may now bundle another bank. */
   async relaunch(bank = this.bundled) {
-    this.bundled = bank;
-    const services = { ...this.services, bundledBank: { version: bank.version, read: () => bank } };
+    this.bundle(bank);
+    const { services } = this;
     Object.assign(
       this,
       await launchRuntime(services, createSettingsStore(services.keyValues), () => {}),
@@ -46,20 +70,38 @@ export class Phone {
   }
 
   get now() {
-    return toInstant(this.time);
+    return toInstant(this.services.clock.now());
   }
 
   get attempt() {
-    return this.quiz.getState().sitting?.attempt;
+    return this.quiz.getState().attempt;
   }
 
-  get question() {
-    return this.quiz.getState().sitting.question;
+  get questionId() {
+    return currentIdOf(this.attempt);
+  }
+
+  /** The question on screen. */
+  question() {
+    return readFullQuestion(this.db, this.questionId);
+  }
+
+  async pick(optionIndex) {
+    await this.quiz.pick(await this.question(), optionIndex);
+  }
+
+  async resume() {
+    await this.quiz.resume();
+    this.stopwatch.setPresence('onScreen');
+  }
+
+  leave() {
+    return this.quiz.leave(this.attempt?.id ?? '');
   }
 
   async begin(request, categoryId = 'smoothbore') {
     const hasBegun = await this.quiz.start(request, categoryId, this.bank.getState());
-    await this.quiz.setPresence('onScreen');
+    this.stopwatch.setPresence('onScreen');
     return hasBegun;
   }
 
@@ -67,14 +109,12 @@ export class Phone {
   async play(pattern) {
     const ids = [];
     for (const sign of pattern) {
-      if (this.attempt.answers.has(this.question.id)) {
+      if (this.attempt.answers.has(this.questionId)) {
         await this.quiz.next();
       }
-      const { question } = this;
-      await this.quiz.pick(
-        question,
-        (question.correctIndex + Number(sign === '-')) % question.options.length,
-      );
+      const question = await this.question();
+      const { correctIndex, options } = wordingOf(question, wordingIn(this.attempt, question.id));
+      await this.quiz.pick(question, (correctIndex + Number(sign === '-')) % options.length);
       ids.push(question.id);
     }
     return ids;
@@ -88,7 +128,11 @@ export class Phone {
   }
 
   async progressOf(questionId) {
-    return (await readStandings(this.db, [questionId]))[0].progress;
+    return (await readProgress(this.db, [questionId]))[0].progress;
+  }
+
+  overview(categoryId = 'smoothbore') {
+    return readOverview(this.db, categoryId, this.now);
   }
 
   /** The streak of each mistake, by its id. */

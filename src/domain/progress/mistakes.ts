@@ -4,10 +4,13 @@ import type { RoundScope } from '../quiz/quizRequest';
 import type { Progress } from './progress';
 
 export const SHORT_ROUND = 20;
-const HARD_FROM_MISSES = 3;
 
-export interface Mistake extends Pick<Progress, 'correctStreak' | 'lastWrongText'> {
+export interface Mistake extends Pick<
+  Progress,
+  'correctStreak' | 'lastWrongText' | 'lastWrongWording'
+> {
   id: string;
+  /** In the wording that was last missed. */
   text: string;
   topicId: string;
   provisionId: string | null;
@@ -29,10 +32,6 @@ export interface MistakeBook {
   mistakes: Mistake[];
   topics: TopicSummary[];
   references: LawReference[];
-}
-
-export function isHard(misses: number): boolean {
-  return misses >= HARD_FROM_MISSES;
 }
 
 function hardestFirst(mistakes: Mistake[]): Mistake[] {

@@ -1,43 +1,57 @@
-import { hoursBefore, type Instant } from '../time';
+import type { WordingKind } from '../bank/wording';
+import type { Instant } from '../time';
+import { isRecheckDue, NO_RECHECK, type Recheck } from './recheck';
 
 export const STREAK_TO_CLEAR = 2;
-const RECHECK_AFTER_HOURS = 24;
+const HARD_FROM_MISSES = 3;
 
 /** The text of an answer that was not given. No option can be blank. */
 export const LEFT_BLANK = '';
 
-export interface Progress {
+export interface Progress extends Recheck {
   timesSeen: number;
   timesCorrect: number;
+  /** The misses made before the last Reset mistakes. */
+  forgivenMisses: number;
   lastResult: 'correct' | 'wrong' | 'none';
+  lastWording: WordingKind | null;
   isInMistakes: boolean;
   correctStreak: number;
   lastWrongText: string | null;
-  /** When the question left My Mistakes. It is kept only while a re-check is pending. */
-  clearedAt: Instant | null;
+  lastWrongWording: WordingKind;
 }
 
 export const UNSEEN: Progress = {
+  ...NO_RECHECK,
   timesSeen: 0,
   timesCorrect: 0,
+  forgivenMisses: 0,
   lastResult: 'none',
+  lastWording: null,
   isInMistakes: false,
   correctStreak: 0,
   lastWrongText: null,
-  clearedAt: null,
+  lastWrongWording: 'plain',
 };
 
-/** What an answer did to the question's place in My Mistakes. */
-export type StreakEffect = 'entered' | 'reset' | 'halfway' | 'cleared' | 'settled' | 'none';
+/** What a row of a list shows of a question's progress. */
+export type Standing = Pick<Progress, 'lastResult' | 'isInMistakes' | 'correctStreak'>;
 
-export const STREAK_AFTER: Record<StreakEffect, number | null> = {
+/** What an answer can do to a question's place in My Mistakes, and the streak that it leaves. */
+export const STREAK_AFTER = {
   entered: 0,
   reset: 0,
+  /** Missed while a re-check was pending. */
+  returned: 0,
   halfway: STREAK_TO_CLEAR - 1,
   cleared: STREAK_TO_CLEAR,
+  /** Passed a re-check, with one more to come. */
+  rechecked: STREAK_TO_CLEAR,
   settled: STREAK_TO_CLEAR,
   none: null,
 };
+
+export type StreakEffect = keyof typeof STREAK_AFTER;
 
 export interface GradedAnswer {
   chosenText: string;
@@ -50,22 +64,30 @@ interface Counted {
   effect: StreakEffect;
 }
 
-/** A question that cleared at this time or earlier is due for its re-check. */
-export function recheckCutoff(now: Instant): Instant {
-  return hoursBefore(now, RECHECK_AFTER_HOURS);
+export function missesOf({ timesSeen, timesCorrect, forgivenMisses }: Progress): number {
+  return timesSeen - timesCorrect - forgivenMisses;
 }
 
-function countMiss(before: Progress, { chosenText }: GradedAnswer): Counted {
+export function isHard(misses: number): boolean {
+  return misses >= HARD_FROM_MISSES;
+}
+
+export function leavesInMistakes(effect: StreakEffect): boolean {
+  return (STREAK_AFTER[effect] ?? STREAK_TO_CLEAR) < STREAK_TO_CLEAR;
+}
+
+function countMiss(before: Progress, { chosenText }: GradedAnswer, wording: WordingKind): Counted {
+  const entry = before.clearedAt ? 'returned' : 'entered';
   return {
-    effect: before.isInMistakes || before.clearedAt ? 'reset' : 'entered',
+    effect: before.isInMistakes ? 'reset' : entry,
     progress: {
       ...before,
-      timesSeen: before.timesSeen + 1,
+      ...NO_RECHECK,
       lastResult: 'wrong',
       isInMistakes: true,
       correctStreak: 0,
       lastWrongText: chosenText,
-      clearedAt: null,
+      lastWrongWording: wording,
     },
   };
 }
@@ -73,7 +95,6 @@ function countMiss(before: Progress, { chosenText }: GradedAnswer): Counted {
 function countHit(before: Progress, { answeredAt }: GradedAnswer): Counted {
   const progress: Progress = {
     ...before,
-    timesSeen: before.timesSeen + 1,
     timesCorrect: before.timesCorrect + 1,
     lastResult: 'correct',
     correctStreak: before.correctStreak + 1,
@@ -86,11 +107,15 @@ function countHit(before: Progress, { answeredAt }: GradedAnswer): Counted {
           progress: { ...progress, isInMistakes: false, clearedAt: answeredAt },
         };
   }
-  return before.clearedAt && before.clearedAt <= recheckCutoff(answeredAt)
-    ? { effect: 'settled', progress: { ...progress, clearedAt: null } }
-    : { effect: 'none', progress };
+  if (!isRecheckDue(before, answeredAt)) {
+    return { effect: 'none', progress };
+  }
+  return isHard(missesOf(progress)) && !before.recheckedAt
+    ? { effect: 'rechecked', progress: { ...progress, recheckedAt: answeredAt } }
+    : { effect: 'settled', progress: { ...progress, ...NO_RECHECK } };
 }
 
-export function countAnswer(before: Progress, answer: GradedAnswer): Counted {
-  return answer.isCorrect ? countHit(before, answer) : countMiss(before, answer);
+export function countAnswer(before: Progress, answer: GradedAnswer, wording: WordingKind): Counted {
+  const seen = { ...before, timesSeen: before.timesSeen + 1, lastWording: wording };
+  return answer.isCorrect ? countHit(seen, answer) : countMiss(seen, answer, wording);
 }

@@ -1,4 +1,5 @@
-import { startOfLastDays, type Instant } from '../time';
+import type { BankHeader } from '../bank/schema';
+import { startOfDay, type Instant } from '../time';
 
 export const RANGES = ['week', 'month', 'all'] as const;
 export type Range = (typeof RANGES)[number];
@@ -16,6 +17,10 @@ export interface ExamScore extends Tally {
 export interface TopicAccuracy extends Tally {
   topicId: string;
   title: string;
+  /** An exam's blanks are in `total`, as wrong answers, but were not answered. */
+  answered: number;
+  /** False once an update has taken the topic away. */
+  isOffered: boolean;
 }
 
 export interface Statistics {
@@ -39,15 +44,24 @@ export function movingAverage(scores: number[]): number[] {
   });
 }
 
-export function rangeStart(range: Range, now: Instant): Instant | null {
-  return range === 'all' ? null : startOfLastDays(now, range === 'week' ? 7 : 30);
+/** From its first instant up to, but not including, its second. */
+export type Period = [Instant, Instant];
+
+export function periodOf(range: Range, now: Instant): Period | null {
+  const days = range === 'week' ? 7 : 30;
+  return range === 'all' ? null : [startOfDay(now, 1 - days), startOfDay(now, 1)];
 }
 
-export function passRate({ exams }: Statistics): number | null {
-  const passed = exams.filter(exam => exam.passed).length;
-  return exams.length > 0 ? percent({ correct: passed, total: exams.length }) : null;
+/** The lowest score that passes. */
+export function passMark({ examQuestionCount, examMaxErrors }: BankHeader): number {
+  return percent({ correct: examQuestionCount - examMaxErrors, total: examQuestionCount });
 }
 
-export function answerCount({ topics }: Statistics): number {
-  return topics.reduce((sum, topic) => sum + topic.total, 0);
+export function countPasses({ exams }: Statistics): number {
+  return exams.filter(exam => exam.passed).length;
+}
+
+export function passRate(statistics: Statistics): number | null {
+  const total = statistics.exams.length;
+  return total > 0 ? percent({ correct: countPasses(statistics), total }) : null;
 }

@@ -1,6 +1,7 @@
 import type { BankHeader, Question } from '../bank/schema';
+import { wordingOf, type WordingKind } from '../bank/wording';
 import { LEFT_BLANK, type GradedAnswer, type StreakEffect } from '../progress/progress';
-import { hoursBefore, type Instant } from '../time';
+import { horizonOf, hoursBefore, type Instant } from '../time';
 import { isStudyMode, modeOf, type Mode, type QuizRequest } from './quizRequest';
 
 const RESUME_WITHIN_HOURS = 24;
@@ -37,10 +38,15 @@ export interface Attempt {
   lastActionAt: Instant;
   request: QuizRequest;
   questionIds: string[];
+  /** How each question is asked, by its position. One that has no entry is asked plainly. */
+  wordings: WordingKind[];
   answers: ReadonlyMap<string, Answer>;
 }
 
-interface Opening extends Pick<Attempt, 'id' | 'categoryId' | 'request' | 'questionIds'> {
+interface Opening extends Pick<
+  Attempt,
+  'id' | 'categoryId' | 'request' | 'questionIds' | 'wordings'
+> {
   bank: BankHeader;
   seed: number;
 }
@@ -71,6 +77,21 @@ export function answerAt(attempt: Attempt, position: number): Answer | undefined
   return attempt.answers.get(attempt.questionIds[position] ?? '');
 }
 
+export function wordingIn(
+  { questionIds, wordings }: Pick<Attempt, 'questionIds' | 'wordings'>,
+  questionId: string,
+): WordingKind {
+  return wordings[questionIds.indexOf(questionId)] ?? 'plain';
+}
+
+export function currentIdOf({ questionIds, position }: Attempt): string {
+  return questionIds[position] ?? '';
+}
+
+export function ticketOf({ request }: Attempt): number | null {
+  return request.kind === 'ticket' ? request.number : null;
+}
+
 export function blankCount(attempt: Attempt): number {
   return attempt.total - attempt.answers.size;
 }
@@ -80,9 +101,22 @@ export function isUnderWay(attempt: Attempt): boolean {
   return attempt.state === 'inProgress' && attempt.answers.size > 0;
 }
 
-/** A test has its draw and its clock. A study set that was only looked at has nothing to keep. */
-export function isWorthResuming(attempt: Attempt): boolean {
-  return isUnderWay(attempt) || !isStudyMode(attempt.mode);
+/** Drops questions that are still blank, and stays on the current one if it is left. */
+export function withoutQuestions(attempt: Attempt, unwanted: ReadonlySet<string>): Attempt {
+  const isKept = attempt.questionIds.map(id => attempt.answers.has(id) || !unwanted.has(id));
+  if (isKept.every(Boolean)) {
+    return attempt;
+  }
+  const kept = <Item>(items: Item[]): Item[] => items.filter((_, position) => isKept[position]);
+  const questionIds = kept(attempt.questionIds);
+  const keptBefore = kept(attempt.questionIds.slice(0, attempt.position)).length;
+  return {
+    ...attempt,
+    questionIds,
+    wordings: kept(attempt.wordings),
+    total: questionIds.length,
+    position: Math.max(0, Math.min(keptBefore, questionIds.length - 1)),
+  };
 }
 
 /** Goes round the end if need be, and stays put when every question has an answer. */
@@ -98,13 +132,14 @@ export function toNextBlank(attempt: Attempt): Attempt {
 
 export function withPick(
   attempt: Attempt,
-  question: Pick<Question, 'id' | 'topicId' | 'options' | 'correctIndex'>,
+  question: Question,
   chosenIndex: number,
   now: Instant,
 ): Attempt {
   const isStudy = isStudyMode(attempt.mode);
-  const chosenText = question.options[chosenIndex];
-  const isOnScreen = attempt.questionIds[attempt.position] === question.id;
+  const { options, correctIndex } = wordingOf(question, wordingIn(attempt, question.id));
+  const chosenText = options[chosenIndex];
+  const isOnScreen = currentIdOf(attempt) === question.id;
   const isFinal = isStudy && attempt.answers.has(question.id);
   if (chosenText === undefined || !isOnScreen || isFinal) {
     return attempt;
@@ -114,7 +149,7 @@ export function withPick(
     topicId: question.topicId,
     chosenIndex,
     chosenText,
-    isCorrect: chosenIndex === question.correctIndex,
+    isCorrect: chosenIndex === correctIndex,
     answeredAt: now,
     effect: null,
   });
@@ -146,9 +181,16 @@ export function endAttempt(attempt: Attempt, state: Ending, now: Instant): Attem
   };
 }
 
+/** Practice with no answers has no result to keep. */
+export function finishAttempt(attempt: Attempt, now: Instant): Attempt {
+  const hasResult = attempt.mode === 'exam' || isUnderWay(attempt);
+  return endAttempt(attempt, hasResult ? 'finished' : 'abandoned', now);
+}
+
 /** The ending that time alone has brought, if any. */
 export function overdueEnding(attempt: Attempt, now: Instant): Ending | null {
-  if (attempt.lastActionAt < hoursBefore(now, RESUME_WITHIN_HOURS)) {
+  const { lastActionAt } = attempt;
+  if (lastActionAt < hoursBefore(now, RESUME_WITHIN_HOURS) || lastActionAt > horizonOf(now)) {
     return 'abandoned';
   }
   return attempt.elapsedMs >= (attempt.timeLimitMs ?? Infinity) ? 'timedOut' : null;

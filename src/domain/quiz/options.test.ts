@@ -3,7 +3,10 @@ import { optionsInAttempt, optionsOf } from './options';
 
 const a1 = question('a1', 'law');
 const orderWith = (optionSeed, fields = {}) =>
-  optionsInAttempt({ ...a1, ...fields }, { optionSeed, questionIds: ['a1'], answers: new Map() })
+  optionsInAttempt(
+    { ...a1, ...fields },
+    { optionSeed, questionIds: ['a1'], wordings: [], answers: new Map() },
+  )
     .map(option => option.index)
     .join('');
 

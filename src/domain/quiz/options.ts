@@ -1,6 +1,7 @@
-import type { Question } from '../bank/schema';
+import type { Question, Wording } from '../bank/schema';
+import { wordingOf } from '../bank/wording';
 import { seededRandom, shuffled } from '../random';
-import type { Answer, Attempt } from './attempt';
+import { wordingIn, type Answer, type Attempt } from './attempt';
 
 export interface ShownOption {
   /** Its index in the question's own options, whatever the order on screen. */
@@ -10,10 +11,8 @@ export interface ShownOption {
   isCorrect: boolean;
 }
 
-type Options = Pick<Question, 'options' | 'correctIndex' | 'fixedOrder'>;
-
 /** The options in the bank's order. A pick is found by its text, which outlives an update. */
-export function optionsOf({ options, correctIndex }: Options, answer?: Answer): ShownOption[] {
+export function optionsOf({ options, correctIndex }: Wording, answer?: Answer): ShownOption[] {
   const { chosenIndex = null, chosenText = '' } = answer ?? {};
   const isReworded = chosenIndex !== null && !options.includes(chosenText);
   const texts = isReworded ? [...options, chosenText] : options;
@@ -28,12 +27,11 @@ export function optionsOf({ options, correctIndex }: Options, answer?: Answer): 
 }
 
 /** The options as an attempt shows them, the same on every visit. */
-export function optionsInAttempt(
-  question: Options & Pick<Question, 'id'>,
-  { answers, optionSeed, questionIds }: Attempt,
-): ShownOption[] {
-  const options = optionsOf(question, answers.get(question.id));
-  return optionSeed === null || question.fixedOrder
+export function optionsInAttempt(question: Question, attempt: Attempt): ShownOption[] {
+  const { answers, optionSeed, questionIds } = attempt;
+  const wording = wordingOf(question, wordingIn(attempt, question.id));
+  const options = optionsOf(wording, answers.get(question.id));
+  return optionSeed === null || wording.fixedOrder
     ? options
     : shuffled(options, seededRandom(optionSeed + questionIds.indexOf(question.id)));
 }

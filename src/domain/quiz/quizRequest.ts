@@ -1,3 +1,5 @@
+import { idsOf } from '../lists';
+
 export type Mode = 'exam' | 'training' | 'marathon' | 'topics' | 'mistakes' | 'favourites';
 
 /** Which of the user's mistakes a round covers. */
@@ -11,6 +13,7 @@ export type RoundScope =
 /** What the user asked for. Attempts store it for Retry, so a changed shape needs a migration. */
 export type QuizRequest =
   | { kind: 'exam' }
+  | { kind: 'ticket'; number: number }
   | { kind: 'stage'; topicId: string }
   | { kind: 'marathon'; topicIds: string[]; count: number; shuffle: boolean }
   | { kind: 'topics'; topicIds: string[] }
@@ -21,6 +24,8 @@ export type QuizRequest =
 
 export function modeOf(request: QuizRequest): Mode {
   switch (request.kind) {
+    case 'ticket':
+      return 'exam';
     case 'stage':
       return 'training';
     case 'round':
@@ -43,11 +48,5 @@ export function roundOver(questionIds: string[]): QuizRequest {
 }
 
 export function trainingOver(questions: { id: string }[]): QuizRequest {
-  return { kind: 'set', mode: 'training', questionIds: questions.map(({ id }) => id) };
-}
-
-const LEAST_MARATHON = 5;
-
-export function clampMarathonCount(count: number, poolSize: number): number {
-  return Math.min(poolSize, Math.max(LEAST_MARATHON, count));
+  return { kind: 'set', mode: 'training', questionIds: idsOf(questions) };
 }

@@ -1,57 +1,84 @@
+import type { Question } from '../bank/schema';
+import type { Worded } from '../bank/wording';
 import type { LawReference } from '../law/law';
-import type { StreakEffect } from '../progress/progress';
-import type { Answer, Attempt } from './attempt';
+import { idsOf } from '../lists';
+import { leavesInMistakes, type StreakEffect } from '../progress/progress';
+import type { Attempt } from './attempt';
 
-export interface AnsweredQuestion {
-  id: string;
-  text: string;
+export interface AskedQuestion extends Worded, Pick<Question, 'id' | 'formerAnswer'> {
   law: LawReference | null;
-  answer: Answer;
+  /** As it stands now, which may be after later answers. */
+  isInMistakes: boolean;
 }
 
 export interface AttemptResult {
   attempt: Attempt;
-  /** The questions that have an answer, in the order they were asked. */
-  questions: AnsweredQuestion[];
-  /** Those of the attempt's questions that are in My Mistakes now. */
-  remainingIds: string[];
-  /** The size of My Mistakes now. */
-  mistakeCount: number;
+  /** In the order they were asked. */
+  questions: AskedQuestion[];
 }
 
-export type Outcome = 'wrong' | 'halfway' | 'cleared' | 'settled';
+export type Outcome = 'wrong' | 'halfway' | 'cleared' | 'settled' | 'removed' | 'skipped' | 'right';
 
-const OUTCOME_OF: Record<StreakEffect, Outcome | null> = {
+const OUTCOME_IN_ROUND: Record<StreakEffect, Outcome> = {
   entered: 'wrong',
   reset: 'wrong',
+  returned: 'wrong',
   halfway: 'halfway',
   cleared: 'cleared',
+  rechecked: 'settled',
   settled: 'settled',
-  none: null,
+  none: 'right',
 };
 
-export function questionsWith(result: AttemptResult, outcome: Outcome): AnsweredQuestion[] {
-  return result.questions.filter(({ answer }) => OUTCOME_OF[answer.effect ?? 'none'] === outcome);
+function outcomeOf({ answers, mode }: Attempt, { id, isInMistakes }: AskedQuestion): Outcome {
+  const answer = answers.get(id);
+  if (!answer) {
+    return 'skipped';
+  }
+  if (mode !== 'mistakes') {
+    return answer.isCorrect ? 'right' : 'wrong';
+  }
+  const effect = answer.effect ?? 'none';
+  return leavesInMistakes(effect) && !isInMistakes ? 'removed' : OUTCOME_IN_ROUND[effect];
 }
 
-/** What a Result sorts its questions into: the wrong ones always, the rest only for My Mistakes. */
-export function outcomesOf({ request }: Attempt): Outcome[] {
+export function questionsWith(result: AttemptResult, outcome: Outcome): AskedQuestion[] {
+  return result.questions.filter(question => outcomeOf(result.attempt, question) === outcome);
+}
+
+/** What a Result shows unasked: the wrong answers, and what a round did to My Mistakes. */
+export function mainOutcomesOf({ request }: Attempt): Outcome[] {
   switch (request.kind) {
     case 'round':
-      return ['wrong', 'halfway', 'cleared'];
+      return ['wrong', 'halfway', 'cleared', 'removed'];
     case 'recheck':
-      return ['wrong', 'settled'];
+      return ['wrong', 'settled', 'removed'];
     default:
       return ['wrong'];
   }
 }
 
-/** The questions that a Result lists, from top to bottom. */
-export function questionsToReview(result: AttemptResult): AnsweredQuestion[] {
-  return outcomesOf(result.attempt).flatMap(outcome => questionsWith(result, outcome));
+export interface ResultSection {
+  outcome: Outcome;
+  questions: AskedQuestion[];
 }
 
-export function lawToReread(questions: AnsweredQuestion[]): LawReference[] {
+/** What a Result lists, from top to bottom. */
+export function sectionsOf(result: AttemptResult, isWhole: boolean): ResultSection[] {
+  const rest: Outcome[] = isWhole ? ['right', 'skipped'] : [];
+  return [...mainOutcomesOf(result.attempt), ...rest]
+    .map(outcome => ({ outcome, questions: questionsWith(result, outcome) }))
+    .filter(({ questions }) => questions.length > 0);
+}
+
+/** What the attempt leaves to put right: all of a round that is still listed, else its misses. */
+export function mistakesLeftBy(result: AttemptResult): string[] {
+  const own =
+    result.attempt.mode === 'mistakes' ? result.questions : questionsWith(result, 'wrong');
+  return idsOf(own.filter(question => question.isInMistakes));
+}
+
+export function lawToReread(questions: AskedQuestion[]): LawReference[] {
   const references = questions.flatMap(({ law }) => law ?? []);
   return [...new Map(references.map(law => [law.provision?.id ?? law.docId, law])).values()];
 }

@@ -1,13 +1,56 @@
-export interface Stopwatch {
-  elapsedMs: number;
-  /** The wall clock's last reading, or null while the stopwatch stands. */
-  readAt: number | null;
+import { toInstant } from '../time';
+import type { Attempt } from './attempt';
+
+/** A clock is set by hand to the minute. */
+const SETTING_ERROR_MS = 60_000;
+
+export type Presence = 'onScreen' | 'inBackground' | 'closed';
+
+export interface ClockReading {
+  wall: number;
+  uptime: number;
 }
 
-/** Sums only the wall clock's forward steps, so that setting the clock back gains nothing. */
-export function advance(stopwatch: Stopwatch, now: number): Stopwatch {
-  const { elapsedMs, readAt } = stopwatch;
-  return readAt === null
-    ? stopwatch
-    : { elapsedMs: elapsedMs + Math.max(0, now - readAt), readAt: now };
+export interface Stopwatch {
+  presence: Presence;
+  reading: ClockReading;
+  /** Whether it runs in the background too, as an exam's does. */
+  isTimed: boolean;
+  elapsedMs: number;
+  /** Since the user's last action. */
+  idleMs: number;
+  /** How far the wall clock has been set back, and not yet right again. */
+  setBackMs: number;
+}
+
+/**
+ * Goes by the monotonic clock, which no setting moves. In the background that clock may sleep,
+ * so there the wall clock's gain on it counts too, unless the gain only undoes a setting back.
+ */
+export function advance(stopwatch: Stopwatch, reading: ClockReading): Stopwatch {
+  const { presence, isTimed, elapsedMs, idleMs, setBackMs } = stopwatch;
+  const awake = reading.uptime - stopwatch.reading.uptime;
+  const gain = reading.wall - stopwatch.reading.wall - awake;
+  const isSetBack = gain < -SETTING_ERROR_MS;
+  const isSetRight = gain > setBackMs - SETTING_ERROR_MS;
+  const unexplained = Math.max(0, isSetRight ? gain - setBackMs : gain);
+  const passed = awake + (presence === 'inBackground' ? unexplained : 0);
+  const isRunning = presence === 'onScreen' || (presence === 'inBackground' && isTimed);
+  return {
+    ...stopwatch,
+    reading,
+    elapsedMs: elapsedMs + (isRunning ? passed : 0),
+    idleMs: idleMs + passed,
+    setBackMs: isSetRight ? 0 : setBackMs - (isSetBack ? gain : 0),
+  };
+}
+
+/** The attempt as time has left it. While it is open, setting the clock cannot age it either. */
+export function timed(attempt: Attempt, stopwatch: Stopwatch): Attempt {
+  const { presence, reading, elapsedMs, idleMs } = stopwatch;
+  return {
+    ...attempt,
+    elapsedMs: Math.round(elapsedMs),
+    lastActionAt: presence === 'closed' ? attempt.lastActionAt : toInstant(reading.wall - idleMs),
+  };
 }

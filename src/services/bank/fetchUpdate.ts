@@ -1,4 +1,5 @@
 import { changedFields } from '../../domain/bank/diff';
+import { isWorthInstalling, type InstalledBank } from '../../domain/bank/installed';
 import { headerSchema, type Bank, type BankManifest } from '../../domain/bank/schema';
 import { validateBankText } from '../../domain/bank/validate';
 import type { BankApi, DownloadedFile } from '../../platform/bankApi';
@@ -10,7 +11,7 @@ export type FetchedUpdate =
   | { kind: 'unreachable' | 'damaged'; cause: unknown };
 
 interface FetchOptions {
-  installedVersion: number;
+  installed: InstalledBank;
   signal: AbortSignal;
   /** Gets the share downloaded, or null when the size is unknown. */
   onProgress(share: number | null): void;
@@ -39,13 +40,13 @@ function verify(manifest: BankManifest, { sha256, text }: DownloadedFile): Fetch
 /** Gets a newer bank, if there is one, and checks it. It writes nothing and never rejects. */
 export async function fetchUpdate(
   api: BankApi,
-  { installedVersion, signal, onProgress }: FetchOptions,
+  { installed, signal, onProgress }: FetchOptions,
 ): Promise<FetchedUpdate> {
   let manifest: BankManifest | undefined;
   try {
     manifest = await api.getLatest(signal);
     const { version, size, downloadUrl } = manifest;
-    if (version <= installedVersion) {
+    if (!isWorthInstalling(version, installed)) {
       return { kind: 'upToDate' };
     }
     const showBytes = (bytes: number): void => onProgress(size && Math.min(1, bytes / size));

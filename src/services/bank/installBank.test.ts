@@ -1,4 +1,4 @@
-import { edited, smallBank } from '../../../test/support/banks';
+import { edited, fullBank, smallBank } from '../../../test/support/banks';
 import { Phone } from '../../../test/support/phone';
 import { ENGINES } from '../../../test/support/sqlite';
 import { dumpTables } from '../../../test/support/tables';
@@ -114,8 +114,20 @@ describe.each(ENGINES)('on %s', (_, open) => {
     await phone.begin({ kind: 'topics', topicIds: ['handling'] });
     await phone.play('+');
     await phone.relaunch(edited(first, { b1: { correctIndex: 2 } }));
-    expect([phone.hasAbandonedAttempt, phone.attempt]).toEqual([true, undefined]);
+    expect([phone.hasAbandonedAttempt, phone.attempt]).toEqual([true, null]);
     expect(await phone.progressOf('b1')).toMatchObject({ timesSeen: 1, timesCorrect: 1 });
+  });
+
+  test.each([
+    [{ explanation: 'With a full stop.', text: 'Reworded?', provisionId: null }, false],
+    [{ options: ['Of the wording', 'that it does not ask'] }, false],
+    [{ examWording: { text: 'The same key:', options: ['No', 'Yes'], correctIndex: 1 } }, true],
+    [{ examWording: null }, true],
+    [{ revision: 1 }, true],
+  ])('the edit %j closes a paused ticket: %s', async (a1, isClosed) => {
+    await phone.relaunch(edited(fullBank()));
+    await phone.begin({ kind: 'ticket', number: 1 });
+    expect((await install(edited(phone.bundled, { a1 }))).hasAbandonedAttempt).toBe(isClosed);
   });
 
   test('any other paused exam goes on under the rules it began with', async () => {

@@ -1,13 +1,16 @@
 import { readAttemptInProgress } from '../../db/attempts';
-import { readInstalledBank, type InstalledBank } from '../../db/bank';
+import { readInstalledBank } from '../../db/bank';
 import { replaceContent } from '../../db/bankContent';
-import type { Database, Statement } from '../../db/database';
+import type { Database, Write } from '../../db/database';
 import { clearOutdatedReadMarks } from '../../db/law';
 import { learnAfresh } from '../../db/progress';
 import { readStoredQuestions } from '../../db/questions';
-import { diffQuestions, isRevised } from '../../domain/bank/diff';
+import { diffQuestions, isRevised, type Change } from '../../domain/bank/diff';
+import { BANK_READER, type InstalledBank } from '../../domain/bank/installed';
 import type { Bank, Question } from '../../domain/bank/schema';
-import { endAttempt } from '../../domain/quiz/attempt';
+import { wordingOf, type WordingKind } from '../../domain/bank/wording';
+import { idsOf } from '../../domain/lists';
+import { endAttempt, wordingIn, type Attempt } from '../../domain/quiz/attempt';
 import type { Instant } from '../../domain/time';
 import { prepareAttemptWrite } from '../quiz/attemptWrite';
 
@@ -26,27 +29,36 @@ interface InstallOptions {
   onProgress(share: number): void;
 }
 
-/** The paused attempt cannot go on without its category, or if a question of its has changed. */
+/** Whether picks made before the change still mean the same after it. */
+function asksTheSame({ before, after }: Change<Question>, kind: WordingKind): boolean {
+  const essenceOf = (question: Question): string => {
+    const { options, correctIndex } = wordingOf(question, kind);
+    return JSON.stringify([options, correctIndex, question.revision]);
+  };
+  return essenceOf(before) === essenceOf(after);
+}
+
+function canGoOn(paused: Attempt, bank: Bank, pairs: Change<Question>[]): boolean {
+  const [asked, offered] = [new Set(paused.questionIds), new Set(idsOf(bank.questions))];
+  return (
+    bank.categories.some(({ id }) => id === paused.categoryId) &&
+    paused.questionIds.every(id => offered.has(id)) &&
+    pairs
+      .filter(({ after }) => asked.has(after.id))
+      .every(pair => asksTheSame(pair, wordingIn(paused, pair.after.id)))
+  );
+}
+
 async function abandonIfAffected(
   db: Database,
   bank: Bank,
-  affected: Question[],
+  pairs: Change<Question>[],
   now: Instant,
-): Promise<Statement[]> {
+): Promise<Write[]> {
   const paused = await readAttemptInProgress(db);
-  const asked = new Set(paused?.questionIds);
-  const canGoOn =
-    bank.categories.some(({ id }) => id === paused?.categoryId) &&
-    !affected.some(({ id }) => asked.has(id));
-  if (!paused || canGoOn) {
-    return [];
-  }
-  const { statements } = await prepareAttemptWrite(
-    db,
-    paused,
-    endAttempt(paused, 'abandoned', now),
-  );
-  return statements;
+  return !paused || canGoOn(paused, bank, pairs)
+    ? []
+    : (await prepareAttemptWrite(db, paused, endAttempt(paused, 'abandoned', now))).writes;
 }
 
 /** Installs a validated bank in one transaction, so that any failure leaves the old state. */
@@ -59,26 +71,25 @@ export function installBank(
     const stored = await readStoredQuestions(db);
     const current = stored.filter(question => !question.retired);
     const { added, changed, removed } = diffQuestions(current, bank.questions);
-    const affected = [...removed, ...changed.map(change => change.after)];
-    const abandonment = await abandonIfAffected(db, bank, affected, now);
     // Retired questions count too: one may return with a new meaning.
     const storedById = new Map(stored.map(question => [question.id, question]));
-    const revised = bank.questions.filter(after => {
+    const pairs = bank.questions.flatMap(after => {
       const before = storedById.get(after.id);
-      return before && isRevised({ before, after });
+      return before ? { before, after } : [];
     });
+    const abandonment = await abandonIfAffected(db, bank, pairs, now);
 
     await db.batch(
       [
         ...abandonment,
         ...replaceContent(bank, { checksum, installedAt: now }),
-        ...learnAfresh(revised.map(({ id }) => id)),
+        ...learnAfresh(pairs.filter(isRevised).map(({ after }) => after.id)),
         ...clearOutdatedReadMarks(),
       ],
       onProgress,
     );
     return {
-      bank: (await readInstalledBank(db)) ?? bank,
+      bank: (await readInstalledBank(db)) ?? { ...bank, reader: BANK_READER },
       added: added.length,
       changed: changed.length,
       retired: removed.length,

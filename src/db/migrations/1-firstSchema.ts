@@ -1,12 +1,5 @@
-/**
- * Entry N takes the database from version N to N + 1. A released entry never changes.
- *
- * There are no foreign keys: an install replaces content rows, and nothing may cascade from
- * those into the user's. The SQL must run on SQLite 3.9, which the oldest Android phones have.
- */
-export const MIGRATIONS: string[][] = [
-  [
-    `CREATE TABLE bankVersions (
+export const FIRST_SCHEMA = [
+  `CREATE TABLE bankVersions (
       version INTEGER PRIMARY KEY,
       format INTEGER NOT NULL,
       id TEXT NOT NULL,
@@ -19,12 +12,12 @@ export const MIGRATIONS: string[][] = [
       checksum TEXT,
       installedAt TEXT NOT NULL
     )`,
-    `CREATE TABLE categories (
+  `CREATE TABLE categories (
       id TEXT PRIMARY KEY,
       title TEXT NOT NULL,
       sortOrder INTEGER NOT NULL
     )`,
-    `CREATE TABLE topics (
+  `CREATE TABLE topics (
       id TEXT PRIMARY KEY,
       categoryId TEXT,
       title TEXT NOT NULL,
@@ -33,7 +26,7 @@ export const MIGRATIONS: string[][] = [
       position INTEGER NOT NULL,
       questionCount INTEGER NOT NULL
     )`,
-    `CREATE TABLE questions (
+  `CREATE TABLE questions (
       id TEXT PRIMARY KEY,
       retired INTEGER NOT NULL,
       categoryId TEXT,
@@ -53,15 +46,15 @@ export const MIGRATIONS: string[][] = [
       options TEXT NOT NULL,
       explanation TEXT NOT NULL
     )`,
-    'CREATE INDEX questionsInOrder ON questions (retired, position, categoryId, topicId, id)',
-    `CREATE INDEX questionsInBrief
+  'CREATE INDEX questionsInOrder ON questions (retired, position, categoryId, topicId, id)',
+  `CREATE INDEX questionsInBrief
       ON questions (id, retired, categoryId, topicId, provisionId, lawRefId, position)`,
-    'CREATE INDEX questionsByProvision ON questions (provisionId, retired, position)',
-    `CREATE TABLE images (
+  'CREATE INDEX questionsByProvision ON questions (provisionId, retired, position)',
+  `CREATE TABLE images (
       key TEXT PRIMARY KEY,
       dataUrl TEXT NOT NULL
     )`,
-    `CREATE TABLE lawDocs (
+  `CREATE TABLE lawDocs (
       id TEXT PRIMARY KEY,
       position INTEGER NOT NULL,
       title TEXT NOT NULL,
@@ -72,7 +65,7 @@ export const MIGRATIONS: string[][] = [
       edition TEXT,
       caveat TEXT
     )`,
-    `CREATE TABLE provisions (
+  `CREATE TABLE provisions (
       id TEXT PRIMARY KEY,
       position INTEGER NOT NULL,
       lawDocId TEXT NOT NULL,
@@ -84,7 +77,7 @@ export const MIGRATIONS: string[][] = [
       caveat TEXT,
       change TEXT
     )`,
-    `CREATE TABLE attempts (
+  `CREATE TABLE attempts (
       id TEXT PRIMARY KEY,
       mode TEXT NOT NULL,
       categoryId TEXT NOT NULL,
@@ -102,14 +95,14 @@ export const MIGRATIONS: string[][] = [
       elapsedMs INTEGER NOT NULL,
       lastActionAt TEXT NOT NULL
     )`,
-    'CREATE INDEX attemptsByState ON attempts (state, categoryId, finishedAt)',
-    // Apart from attempts, so that a tap does not rewrite a list of thousands of ids.
-    `CREATE TABLE attemptPlans (
+  'CREATE INDEX attemptsByState ON attempts (state, categoryId, finishedAt)',
+  // Apart from attempts, so that a tap does not rewrite a list of thousands of ids.
+  `CREATE TABLE attemptPlans (
       attemptId TEXT PRIMARY KEY,
       request TEXT NOT NULL,
       questionIds TEXT NOT NULL
     )`,
-    `CREATE TABLE attemptAnswers (
+  `CREATE TABLE attemptAnswers (
       attemptId TEXT NOT NULL,
       questionId TEXT NOT NULL,
       topicId TEXT NOT NULL,
@@ -120,8 +113,8 @@ export const MIGRATIONS: string[][] = [
       effect TEXT,
       PRIMARY KEY (attemptId, questionId)
     )`,
-    'CREATE INDEX answersByTopic ON attemptAnswers (topicId, attemptId, isCorrect)',
-    `CREATE TABLE questionProgress (
+  'CREATE INDEX answersByTopic ON attemptAnswers (topicId, attemptId, isCorrect)',
+  `CREATE TABLE questionProgress (
       questionId TEXT PRIMARY KEY,
       timesSeen INTEGER NOT NULL,
       timesCorrect INTEGER NOT NULL,
@@ -131,21 +124,20 @@ export const MIGRATIONS: string[][] = [
       clearedAt TEXT,
       lastWrongText TEXT
     )`,
-    'CREATE INDEX mistakesInBrief ON questionProgress (isInMistakes, questionId, correctStreak)',
-    'CREATE INDEX pendingRechecks ON questionProgress (clearedAt)',
-    `CREATE TABLE favourites (
+  'CREATE INDEX mistakesInBrief ON questionProgress (isInMistakes, questionId, correctStreak)',
+  'CREATE INDEX pendingRechecks ON questionProgress (clearedAt)',
+  `CREATE TABLE favourites (
       questionId TEXT PRIMARY KEY,
       addedAt TEXT NOT NULL
     )`,
-    `CREATE TABLE notes (
+  `CREATE TABLE notes (
       questionId TEXT PRIMARY KEY,
       text TEXT NOT NULL,
       updatedAt TEXT NOT NULL
     )`,
-    `CREATE TABLE provisionReads (
+  `CREATE TABLE provisionReads (
       provisionId TEXT PRIMARY KEY,
       summary TEXT NOT NULL,
       readAt TEXT NOT NULL
     )`,
-  ],
 ];
