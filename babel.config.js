@@ -12,4 +12,11 @@ module.exports = api => ({
       },
     ],
   ],
+  overrides: [
+    {
+      test: /App\.tsx$|src.(components|hooks|i18n|navigation|screens|theme)\b/,
+      exclude: /node_modules/,
+      plugins: ['babel-plugin-react-compiler'],
+    },
+  ],
 });

@@ -1,6 +1,6 @@
 import { AppRegistry } from 'react-native';
 import { enableScreens } from 'react-native-screens';
-import { App } from '../App';
+import { App, launchApp } from '../App';
 import { name as appName } from '../app.json';
 import { createChoicePanel } from './choices';
 import { createPreviewServices } from './previewServices';
@@ -17,8 +17,11 @@ async function startPreview(): Promise<void> {
 
   // As on a phone, where it is the default: a tab that is not in front is hidden.
   enableScreens();
-  AppRegistry.registerComponent(appName, () => () => <App services={services} />);
   performance.mark('runApplication');
+  const launcher = launchApp(services);
+  AppRegistry.registerComponent(appName, () => () => (
+    <App services={services} launcher={launcher} />
+  ));
   AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });
 }
 

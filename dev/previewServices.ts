@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 import { version as appVersion } from '../package.json';
+import type { SqlDriver } from '../src/db/database';
 import type { BankApi } from '../src/platform/bankApi';
 import { createHttpBankApi } from '../src/platform/httpBankApi';
 import type { Services } from '../src/platform/services';
@@ -14,8 +15,18 @@ export async function createPreviewServices(address: URLSearchParams): Promise<S
   const bankName = address.get('bank') ?? 'real';
   const storageName = `desyatka/${bankName}`;
   // A phone has SQLite loaded before the app starts, so the preview waits for its own here.
-  let database = openBrowserDatabase(storageName);
-  const [bundledBank] = await Promise.all([chooseBank(bankName), Promise.allSettled([database])]);
+  const databases = new Map([['', openBrowserDatabase(storageName)]]);
+  const [bundledBank] = await Promise.all([
+    chooseBank(bankName),
+    Promise.allSettled(databases.values()),
+  ]);
+
+  function openDatabase(name = ''): Promise<SqlDriver> {
+    const open = (): Promise<SqlDriver> => openBrowserDatabase(storageName + name);
+    const database = databases.get(name)?.catch(open) ?? open();
+    databases.set(name, database);
+    return database;
+  }
 
   const isOnline = (): boolean => navigator.onLine && address.get('offline') !== '1';
   const apiUrl = address.get('api');
@@ -24,7 +35,7 @@ export async function createPreviewServices(address: URLSearchParams): Promise<S
     : createFakeBankApi(address.get('update'), bundledBank.read);
 
   return {
-    openDatabase: () => (database = database.catch(() => openBrowserDatabase(storageName))),
+    openDatabase,
     keyValues: createBrowserStorage(storageName),
     bundledBank,
     bankApi: {

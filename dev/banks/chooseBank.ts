@@ -14,6 +14,7 @@ const BUILT_IN: Record<string, () => BankFile> = {
     examQuestionCount: 20,
     examMaxErrors: 2,
     examTimeLimitSec: 20 * 60,
+    tickets: [],
   }),
   large: () => generateLargeBank(real, 1),
 };

@@ -1,4 +1,4 @@
-import type { BankFile } from '../../src/domain/bank/schema';
+import type { BankFile, Wording } from '../../src/domain/bank/schema';
 import { seededRandom } from '../../src/domain/random';
 
 const QUESTION_COUNT = 5_000;
@@ -22,6 +22,16 @@ export function generateLargeBank(real: BankFile, seed: number): BankFile {
     return text.charAt(0).toUpperCase() + text.slice(1, -1);
   }
 
+  function reword(
+    { text, options }: Pick<Wording, 'text' | 'options'>,
+    isLongest = false,
+  ): Pick<Wording, 'text' | 'options'> {
+    return {
+      text: `${phrase(isLongest ? LONGEST_QUESTION : text.length)}?`,
+      options: options.map(option => phrase(isLongest ? LONGEST_OPTION : option.length + 10)),
+    };
+  }
+
   const models = Array<BankFile['questions']>(
     Math.ceil(QUESTION_COUNT / real.questions.length),
   ).fill(real.questions);
@@ -35,13 +45,17 @@ export function generateLargeBank(real: BankFile, seed: number): BankFile {
         id: `generated-${index + 1}`,
         number: index + 1,
         label: null,
-        text: `${phrase(isLongest ? LONGEST_QUESTION : model.text.length)}?`,
-        options: model.options.map(option =>
-          phrase(isLongest ? LONGEST_OPTION : option.length + 10),
-        ),
+        ...reword(model, isLongest),
+        examWording: model.examWording && { ...model.examWording, ...reword(model.examWording) },
         explanation: `${phrase(model.explanation.length)}.`,
         formerAnswer: index < real.questions.length ? model.formerAnswer : null,
       };
     });
-  return { ...real, id: 'large', questions };
+  const generatedId = (id: string): string =>
+    `generated-${real.questions.findIndex(question => question.id === id) + 1}`;
+  const tickets = real.tickets?.map(ticket => ({
+    ...ticket,
+    questionIds: ticket.questionIds.map(generatedId),
+  }));
+  return { ...real, id: 'large', questions, tickets };
 }

@@ -21,11 +21,15 @@ export type StackRoutes = {
   Favourites: undefined;
   Quiz: undefined;
   Result: { attemptId: string };
-  Review: { attemptId: string; questionId: string };
-  QuestionDetail: { questionId: string };
-  Legislation: undefined;
+  /** `isWhole`: whether it walks through the right and the skipped questions too. */
+  Review: { attemptId: string; questionId: string; isWhole: boolean };
+  /** `listedIds`: the list that it was opened from, for previous and next. */
+  QuestionDetail: { questionId: string; listedIds: string[] };
+  Guide: { section: number } | undefined;
+  Legislation: { view: 'changes' } | undefined;
   LawDocument: { docId: string };
-  Provision: { provisionId: string };
+  /** `isReading`: whether it leads on to the next unread must-read. */
+  Provision: { provisionId: string; isReading?: boolean };
   Settings: undefined;
 };
 

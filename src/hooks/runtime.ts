@@ -1,17 +1,24 @@
-import { createContext, useContext } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, useState } from 'react';
 import { useStore } from 'zustand';
-import type { InstalledBank } from '../db/bank';
+import type { InstalledBank } from '../domain/bank/installed';
 import type { Category } from '../domain/bank/schema';
+import type { Attempt } from '../domain/quiz/attempt';
+import type { Launcher } from '../store/launcher';
+import { attemptInProgress } from '../store/quiz';
 import type { Runtime } from '../store/runtime';
+import { useProvided } from '../utils/useProvided';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 
+export const LauncherContext = createContext<Launcher | null>(null);
+
 export function useRuntime(): Runtime {
-  const runtime = useContext(RuntimeContext);
-  if (!runtime) {
-    throw new Error('The runtime is used before launch has finished');
-  }
-  return runtime;
+  return useProvided(RuntimeContext);
+}
+
+export function useLauncher(): Launcher {
+  return useProvided(LauncherContext);
 }
 
 export function useBank(): InstalledBank {
@@ -26,4 +33,15 @@ export function useCategoryId(): string {
 export function useCategory(): Category | undefined {
   const categoryId = useCategoryId();
   return useBank().categories.find(({ id }) => id === categoryId);
+}
+
+/** The attempt that Resume would open. A covered screen ignores it, since every tap changes it. */
+export function usePausedAttempt(): Attempt | null {
+  const isFocused = useIsFocused();
+  const live = useStore(useRuntime().quiz, state => (isFocused ? attemptInProgress(state) : null));
+  const [shown, setShown] = useState(live);
+  if (isFocused && shown !== live) {
+    setShown(live);
+  }
+  return shown;
 }

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Animated, Easing, useAnimatedValue } from 'react-native';
+import { AccessibilityInfo, Animated, Easing, Platform, useAnimatedValue } from 'react-native';
 
 /** A value that runs from 0 to 1 on mount, or jumps there for those who reduce motion. */
 export function useEntrance(durationMs: number): Animated.Value {
@@ -10,7 +10,8 @@ export function useEntrance(durationMs: number): Animated.Value {
         toValue: 1,
         duration: isReduced ? 0 : durationMs,
         easing: Easing.out(Easing.cubic),
-        useNativeDriver: false,
+        // A browser has no native driver, and warns if it is asked for one.
+        useNativeDriver: Platform.OS !== 'web',
       }).start(),
     );
     return () => value.stopAnimation();

@@ -6,6 +6,6 @@ export function useOpenLaw(): (law: LawReference) => void {
   const stack = useStack();
   return ({ docId, provision }) =>
     provision
-      ? stack.navigate('Provision', { provisionId: provision.id })
+      ? stack.push('Provision', { provisionId: provision.id })
       : stack.navigate('LawDocument', { docId });
 }

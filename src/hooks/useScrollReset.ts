@@ -1,7 +1,10 @@
 import { useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
-interface Scrolling<Scroller> extends Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'> {
+export interface Scrolling<Scroller> extends Pick<
+  ScrollViewProps,
+  'onScroll' | 'scrollEventThrottle'
+> {
   ref: RefObject<Scroller | null>;
 }
 

@@ -1,16 +1,33 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { useStore } from 'zustand';
 import { PromptDialog } from '../components/overlay/PromptDialog';
 import { DismissStack } from '../components/overlay/Scrim';
-import { TapShield } from '../components/overlay/TapShield';
 import { Toast } from '../components/overlay/Toast';
+import { NoteSheet } from '../components/question/NoteSheet';
+import { PictureSheet } from '../components/question/PictureSheet';
 import { useRuntime } from '../hooks/runtime';
 import { useTexts } from '../i18n/texts';
+import { CategorySheet } from '../screens/Home/CategorySheet';
+import { LawSheet } from '../screens/Quiz/LawSheet';
+import { UpdateDialog } from '../screens/Settings/UpdateDialog';
+import type { Panel } from '../store/overlay';
 import { layout } from '../theme/layout';
 
-const TOAST_BASE_MS = 1_500;
-const TOAST_MS_PER_LETTER = 60;
+function PanelView({ panel }: { panel: Panel }): ReactElement {
+  switch (panel.kind) {
+    case 'category':
+      return <CategorySheet />;
+    case 'note':
+      return <NoteSheet {...panel} />;
+    case 'law':
+      return <LawSheet {...panel} />;
+    case 'picture':
+      return <PictureSheet {...panel} />;
+    case 'update':
+      return <UpdateDialog />;
+  }
+}
 
 /**
  * The app's one Modal: iOS will not present two at once, and hides a toast under one. Standing
@@ -19,24 +36,14 @@ const TOAST_MS_PER_LETTER = 60;
 export function OverlayHost(): ReactNode {
   const { t } = useTexts();
   const { overlay } = useRuntime();
-  const { panel, prompts, toast, scene } = useStore(overlay);
+  const { panel, prompts, toast } = useStore(overlay);
   const [prompt] = prompts;
   const [dismissals] = useState<(() => void)[]>([]);
 
-  useEffect(() => {
-    if (toast) {
-      const shownMs = TOAST_BASE_MS + toast.message.length * TOAST_MS_PER_LETTER;
-      const timer = setTimeout(() => overlay.setState({ toast: null }), shownMs);
-      return () => clearTimeout(timer);
-    }
-  }, [toast, overlay]);
+  // The host goes only in a crash, and what it showed may be what crashed.
+  useEffect(() => () => overlay.setState(overlay.getInitialState()), [overlay]);
 
-  const topLayer = (
-    <>
-      {toast && <Toast message={toast.message} />}
-      {scene > 0 && <TapShield key={scene} />}
-    </>
-  );
+  const topLayer = toast && <Toast toast={toast} />;
   if (!panel && !prompt) {
     return topLayer;
   }
@@ -51,9 +58,9 @@ export function OverlayHost(): ReactNode {
     >
       <DismissStack value={dismissals}>
         <View aria-hidden={prompt !== undefined} style={layout.fill}>
-          {panel}
+          {panel && <PanelView panel={panel} />}
         </View>
-        {prompt && <PromptDialog {...prompt} />}
+        {prompt && <PromptDialog {...prompt} choose={choice => overlay.choose(prompt, choice)} />}
       </DismissStack>
       {topLayer}
     </Modal>

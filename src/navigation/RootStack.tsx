@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import type { StackRoutes } from '../hooks/routes';
 import { useCategory } from '../hooks/runtime';
 import { CategoryChoiceScreen } from '../screens/CategoryChoiceScreen';
-import { ExamSetupScreen } from '../screens/ExamSetupScreen';
+import { ExamSetupScreen } from '../screens/ExamSetup/ExamSetupScreen';
 import { FavouritesScreen } from '../screens/FavouritesScreen';
+import { GuideScreen } from '../screens/GuideScreen';
 import { LawDocumentScreen } from '../screens/LawDocumentScreen';
 import { LegislationScreen } from '../screens/Legislation/LegislationScreen';
 import { MarathonScreen } from '../screens/Marathon/MarathonScreen';
 import { MistakesScreen } from '../screens/Mistakes/MistakesScreen';
-import { ProvisionScreen } from '../screens/ProvisionScreen';
+import { ProvisionScreen } from '../screens/Provision/ProvisionScreen';
 import { QuestionDetailScreen } from '../screens/QuestionDetailScreen';
 import { QuizScreen } from '../screens/Quiz/QuizScreen';
 import { ResultScreen } from '../screens/Result/ResultScreen';
@@ -30,6 +31,7 @@ export function RootStack(): ReactElement {
         <>
           <Stack.Screen name="Tabs" getComponent={() => Tabs} />
           <Stack.Screen name="ExamSetup" getComponent={() => ExamSetupScreen} />
+          <Stack.Screen name="Guide" getComponent={() => GuideScreen} />
           <Stack.Screen name="Training" getComponent={() => TrainingScreen} />
           <Stack.Screen name="Marathon" getComponent={() => MarathonScreen} />
           <Stack.Screen name="Topics" getComponent={() => TopicsScreen} />

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Disc } from '../components/ui/Disc';
@@ -25,7 +25,7 @@ interface Props extends Pick<BottomTabBarProps, 'navigation'> {
   activeIndex: number;
 }
 
-export const TabBar = memo(({ activeIndex, navigation }: Props): ReactElement => {
+export function TabBar({ activeIndex, navigation }: Props): ReactElement {
   const { t } = useTexts();
   const { isCramped } = useTheme();
   const { bottom } = useSafeAreaInsets();
@@ -58,7 +58,7 @@ export const TabBar = memo(({ activeIndex, navigation }: Props): ReactElement =>
       </View>
     </View>
   );
-});
+}
 
 const useStyles = themedStyles(({ colors }) => ({
   dock: {

@@ -1,15 +1,29 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
-import { refresh } from '../hooks/queries/cache';
+import { useStore } from 'zustand';
 import { useRuntime } from '../hooks/runtime';
 import { useTexts } from '../i18n/texts';
+import { invalidate } from '../store/queryCache';
 
-/** Keeps stores and queries in step with the connection, the foreground and an attempt's end. */
+const CLOCK_CHECK_MS = 60_000;
+
+function useToastWhen(isDue: boolean, message: string): void {
+  const { overlay } = useRuntime();
+  const tell = useEffectEvent(() => overlay.toast(message));
+  useEffect(() => {
+    if (isDue) {
+      tell();
+    }
+  }, [isDue]);
+}
+
+/** Keeps the app in step with what changes by itself: the connection and the time. */
 export function useAppEvents(): void {
-  const { services, connection, quiz, overlay, hasAbandonedAttempt } = useRuntime();
-  const client = useQueryClient();
+  const { services, connection, quiz, queries, hasAbandonedAttempt } = useRuntime();
   const { t } = useTexts();
+  const hasExpired = useStore(quiz, state => state.hasExpired);
+  useToastWhen(hasExpired, t('quiz.expired'));
+  useToastWhen(hasAbandonedAttempt, t('update.abandoned'));
 
   useEffect(
     () =>
@@ -19,32 +33,20 @@ export function useAppEvents(): void {
     [services, connection],
   );
 
-  useEffect(
-    () =>
-      quiz.subscribe(({ sitting }, previous) => {
-        const [before, after] = [previous.sitting?.attempt, sitting?.attempt];
-        if (after?.id === before?.id && after?.state !== before?.state) {
-          void refresh(client, 'progress');
-        }
-      }),
-    [quiz, client],
-  );
-
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        quiz.tick().catch(error => services.crashReporter.report(error, 'storage'));
-        // Re-checks fall due, and date ranges move, while the app is away.
-        void refresh(client, 'progress');
-      }
-    });
-    return () => subscription.remove();
-  }, [quiz, services, client]);
-
-  const tellOfAbandonment = useEffectEvent(() => overlay.toast(t('update.abandoned')));
-  useEffect(() => {
-    if (hasAbandonedAttempt) {
-      tellOfAbandonment();
-    }
-  }, [hasAbandonedAttempt]);
+    // A paused quiz expires, re-checks fall due and date ranges move with no write to say so.
+    const checkClock = (): void => {
+      quiz.tick().catch(error => services.crashReporter.report(error, 'storage'));
+      invalidate(queries, ['time']);
+    };
+    const timer = setInterval(checkClock, CLOCK_CHECK_MS);
+    const subscription = AppState.addEventListener(
+      'change',
+      state => state === 'active' && checkClock(),
+    );
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [quiz, services, queries]);
 }

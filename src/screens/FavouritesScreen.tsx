@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Loaded } from '../components/layout/Loaded';
 import { Screen } from '../components/layout/Screen';
 import { QuestionList } from '../components/question/QuestionList';
+import { ResumeBar } from '../components/study/ResumeBar';
 import { StartFooter } from '../components/study/StartFooter';
 import { EmptyState } from '../components/ui/EmptyState';
 import { useFavourites } from '../hooks/queries/marks';
@@ -16,10 +17,11 @@ export function FavouritesScreen(): ReactElement {
   );
   return (
     <Screen title={t('modes.favourites')}>
+      <ResumeBar mode="favourites" />
       <Loaded query={useFavourites()}>
         {questions => (
           <>
-            <QuestionList questions={questions} empty={empty} />
+            <QuestionList questions={questions} empty={empty} isKeptByStars />
             {questions.length > 0 && (
               <StartFooter
                 count={questions.length}

@@ -5,7 +5,8 @@ import { Screen } from '../components/layout/Screen';
 import { MarkButtons } from '../components/question/MarkButtons';
 import { SolvedQuestion } from '../components/question/SolvedQuestion';
 import { Button } from '../components/ui/Button';
-import { questionsToReview } from '../domain/quiz/result';
+import { wordingIn } from '../domain/quiz/attempt';
+import { sectionsOf } from '../domain/quiz/result';
 import { useQuestion } from '../hooks/queries/questions';
 import { useResult } from '../hooks/queries/result';
 import type { ScreenProps } from '../hooks/routes';
@@ -13,9 +14,9 @@ import { useTexts } from '../i18n/texts';
 
 export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): ReactElement {
   const { t } = useTexts();
-  const { attemptId, questionId } = route.params;
+  const { attemptId, questionId, isWhole } = route.params;
   const result = useResult(attemptId).data;
-  const listed = result ? questionsToReview(result) : [];
+  const listed = result ? sectionsOf(result, isWhole).flatMap(({ questions }) => questions) : [];
   const number = listed.findIndex(({ id }) => id === questionId) + 1;
   const next = listed[number];
   return (
@@ -26,7 +27,11 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): Reac
       <Loaded query={useQuestion(questionId)}>
         {question => (
           <>
-            <SolvedQuestion question={question} answer={result?.attempt.answers.get(question.id)} />
+            <SolvedQuestion
+              question={question}
+              wording={result ? wordingIn(result.attempt, question.id) : 'plain'}
+              answer={result?.attempt.answers.get(question.id)}
+            />
             <Footer>
               {next ? (
                 <Button

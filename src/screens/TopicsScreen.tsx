@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { Loaded } from '../components/layout/Loaded';
 import { Screen } from '../components/layout/Screen';
 import { Scroll } from '../components/layout/Scroll';
+import { ModeHint } from '../components/study/ModeHint';
+import { ResumeBar } from '../components/study/ResumeBar';
 import { StartFooter } from '../components/study/StartFooter';
 import { TopicPicker } from '../components/study/TopicPicker';
 import { countQuestions, type TopicSummary } from '../domain/bank/question';
@@ -15,10 +17,12 @@ export function TopicsScreen(): ReactElement {
   const [chosen, setChosen] = useState<TopicSummary[]>([]);
   return (
     <Screen title={t('modes.topics')}>
+      <ResumeBar mode="topics" />
       <Loaded query={useTopics()}>
         {topics => (
           <>
             <Scroll>
+              <ModeHint mode="topics" />
               <TopicPicker topics={topics} chosen={chosen} onChange={setChosen} />
             </Scroll>
             <StartFooter

@@ -19,6 +19,7 @@ export const lightColors = {
   onSelected: '#FFFFFF',
   banner: '#1A1A2E',
   bannerTrack: '#3A3A55',
+  bannerSuccess: '#81C784',
   onBanner: '#FFFFFF',
   onBannerMuted: '#CFCFE0',
   success: '#2E7D32',

@@ -4,10 +4,13 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -37,9 +40,9 @@ import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 
 /** Icons by what they mean here. */
 export const icons = {
@@ -53,11 +56,13 @@ export const icons = {
   close: X,
   conceal: EyeOff,
   delete: Trash,
+  enlarge: ZoomIn,
   exam: Timer,
   expand: ChevronDown,
   external: ExternalLink,
   finish: Flag,
   forward: ChevronRight,
+  guide: ClipboardList,
   home: House,
   info: Info,
   law: Scale,
@@ -68,10 +73,12 @@ export const icons = {
   noResults: SearchX,
   note: NotebookPen,
   offline: WifiOff,
+  open: Circle,
   pause: CirclePause,
   plus: Plus,
   questions: ListChecks,
   recheck: RotateCcwClock,
+  resume: CirclePlay,
   reveal: Eye,
   right: CircleCheck,
   search: Search,
@@ -81,7 +88,7 @@ export const icons = {
   target: Target,
   topics: Layers,
   training: GraduationCap,
-  undo: Undo2,
+
   update: RefreshCw,
   warning: TriangleAlert,
   wrong: CircleX,

@@ -1,5 +1,11 @@
-import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
-import { StatusBar, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Dimensions, StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { darkColors, lightColors, type Colors } from './colors';
 import { size } from './tokens';
@@ -7,7 +13,7 @@ import { size } from './tokens';
 /** The width, in points of unscaled text, below which rows of words stop fitting. */
 const CRAMPED_WIDTH = 290;
 
-interface Theme {
+export interface Theme {
   colors: Colors;
   isDark: boolean;
   /** Large text on a narrow screen: rows become columns and headings stop growing. */
@@ -29,26 +35,21 @@ interface Props {
   children: ReactNode;
 }
 
+// A change of text size is announced as a change of dimensions.
+function watchDimensions(onChange: () => void): () => void {
+  const subscription = Dimensions.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
 /** Follows the system's colour scheme and text size. */
 export function SystemTheme({ readFontScale, children }: Props): ReactElement {
   const isDark = useColorScheme() === 'dark';
-  // A change of text size is announced as a change of dimensions.
-  useWindowDimensions();
-  const fontScale = readFontScale();
+  const fontScale = useSyncExternalStore(watchDimensions, readFontScale);
   const columnWidth = Math.min(useSafeAreaFrame().width, size.column);
   const isCramped = columnWidth / fontScale < CRAMPED_WIDTH;
-  const theme = useMemo(
-    () => ({
-      colors: isDark ? darkColors : lightColors,
-      isDark,
-      isCramped,
-      fontScale,
-      columnWidth,
-    }),
-    [isDark, isCramped, fontScale, columnWidth],
-  );
+  const colors = isDark ? darkColors : lightColors;
   return (
-    <Context value={theme}>
+    <Context value={{ colors, isDark, isCramped, fontScale, columnWidth }}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
     </Context>

@@ -1,7 +1,14 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import realBank from '../../src/assets/bank.json';
+import { idsOf } from '../../src/domain/lists';
 
 const AFTER_DOUBLE_TAP_MS = 300;
+const FINGER = 44;
+/** Below this a target may be scrolled before it is clicked, so its place is not known. */
+const FOOTER_HEIGHT = 180;
+
+/** Text without the no-break spaces and soft hyphens that the app sets. */
+const asWritten = text => text.replaceAll('\u00a0', ' ').replaceAll('\u00ad', '');
 
 /** The app in a page, driven as a user drives it. */
 export class App {
@@ -49,44 +56,77 @@ export class App {
       .evaluateAll(options => options.map(option => option.ariaLabel));
   }
 
+  /** A list reuses its rows, so their order on screen is not their order in the page. */
+  fromTop(testId) {
+    return this.id(testId).evaluateAll(nodes =>
+      nodes
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map(node => ({
+          id: node.dataset.testid,
+          text: node.textContent.replaceAll('\u00a0', ' '),
+        })),
+    );
+  }
+
   /** Waits until the rows whose test ids start with the prefix are exactly these, in this order. */
   async expectRows(prefix, ids) {
-    const rows = this.id(new RegExp(`^${prefix}-`));
     await expect
-      .poll(() => rows.evaluateAll(nodes => nodes.map(node => node.dataset.testid)))
+      .poll(async () => idsOf(await this.fromTop(new RegExp(`^${prefix}-`))))
       .toEqual(ids.map(id => `${prefix}-${id}`));
+  }
+
+  /** Waits until the topmost rows hold these texts. */
+  async expectTexts(testId, texts) {
+    await expect
+      .poll(async () => (await this.fromTop(testId)).slice(0, texts.length))
+      .toMatchObject(texts.map(text => ({ text: expect.stringContaining(text) })));
   }
 
   pass(ms) {
     return this.page.clock.fastForward(ms);
   }
 
+  /** A deliberate tap. Like a person, it waits only before tapping the same place again. */
+  async press(target) {
+    const { x, y, width, height } = await target.boundingBox();
+    const [last, place] = [this.lastPlace, { x: x + width / 2, y: y + height / 2 }];
+    const isInSight = y >= 0 && y + height <= this.page.viewportSize().height - FOOTER_HEIGHT;
+    this.lastPlace = isInSight ? place : undefined;
+    if (!last || !isInSight || Math.hypot(place.x - last.x, place.y - last.y) < FINGER) {
+      await this.pass(AFTER_DOUBLE_TAP_MS);
+    }
+    await target.click();
+  }
+
   async tap(...testIds) {
     for (const testId of testIds) {
-      await this.pass(AFTER_DOUBLE_TAP_MS);
-      await this.id(testId).click();
+      await this.press(this.id(testId));
     }
   }
 
+  /** The question on screen, in the wording that is shown. */
   async currentQuestion() {
-    const text = await this.id('question-text').textContent();
+    const text = asWritten(await this.id('question-text').textContent());
     const [option] = await this.optionTexts();
-    return this.bank.questions.find(
-      question => question.text === text && question.options.includes(option),
-    );
+    return this.bank.questions
+      .flatMap(question => [question, { ...question, ...question.examWording }])
+      .find(question => asWritten(question.text) === text && question.options.includes(option));
   }
 
   /** Answers the question on screen, waits until the app shows it as stored, and gives it. */
   async answer(isRight) {
     const question = await this.currentQuestion();
     const text = question.options.find((_, index) => (index === question.correctIndex) === isRight);
-    await this.pass(AFTER_DOUBLE_TAP_MS);
-    const title = this.page.getByRole('heading');
-    const position = await title.textContent();
-    await this.option(text).click();
+    await this.press(this.option(text));
     const picked = this.page.getByRole('radio', { name: text, exact: true, checked: true });
-    await expect(picked.or(title.filter({ hasNotText: position }))).toBeVisible();
+    const another = this.id('question-text').filter({ hasNotText: question.text });
+    await expect(picked.or(another).first()).toBeVisible();
     return question;
+  }
+
+  /** Finish, and yes to the question about blanks. */
+  finishEarly() {
+    return this.tap('finish', 'confirm');
   }
 
   async next() {
@@ -119,7 +159,8 @@ export class App {
   async train(topicId, pattern) {
     await this.tap('tile-training', `stage-${topicId}`);
     await this.play(pattern);
-    await this.tap('finish', 'go-home');
+    await ((await this.id('all-answered').isVisible()) ? this.tap('finish') : this.finishEarly());
+    await this.tap('go-home');
   }
 
   async writeNote(text) {
@@ -127,6 +168,23 @@ export class App {
     await this.id('note-input').fill(text);
     await this.tap('note-save');
     await expect(this.id('sheet')).toBeHidden();
+  }
+
+  /** Catches links on their way to the browser, which must never request them. */
+  async catchLinks() {
+    await this.page.evaluate(() => {
+      window.opened = [];
+      window.open = url => window.opened.push(url);
+    });
+    return () => this.page.evaluate(() => window.opened);
+  }
+
+  async catchReports() {
+    await this.page.evaluate(() => {
+      window.reported = [];
+      window.services.crashReporter.report = (_, area) => window.reported.push(area);
+    });
+    return () => this.page.evaluate(() => window.reported);
   }
 
   query(sql) {

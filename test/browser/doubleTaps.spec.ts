@@ -24,7 +24,7 @@ test('on a stage, it answers no question', async ({ app }) => {
 
 test('on Finish, it does not skip the Result', async ({ app }) => {
   await app.tap('tile-training', 'stage-law');
-  await app.play('+');
+  await app.play('++++');
   await doubleTap(app, app.id('finish'), () => expect(app.id('result-headline')).toBeVisible());
 });
 
@@ -42,4 +42,61 @@ test('on a star in Favourites, it removes one question', async ({ app }) => {
   await app.page.reload();
   await app.tap('tile-favourites');
   await doubleTap(app, app.id('star').first(), () => app.expectRows('question', ['a2']));
+});
+
+test.describe('with the clock held', () => {
+  const hold = app => app.page.clock.pauseAt(new Date('2027-03-10T09:10:00Z'));
+  const storedPicks = app => app.query('SELECT questionId FROM attemptAnswers');
+
+  test('two stars tapped 150 ms apart are both kept', async ({ app }) => {
+    await app.tap('tile-questions');
+    await expect(app.id('question-a2')).toBeVisible();
+    await hold(app);
+    await app.id('question-a1').getByTestId('star').click();
+    await app.pass(150);
+    await app.id('question-a2').getByTestId('star').click();
+    await expect.poll(() => app.query('SELECT * FROM favourites')).toHaveLength(2);
+  });
+
+  test('a second touch that lands early and lifts late answers nothing', async ({ app, page }) => {
+    await app.tap('tile-topics', 'topic-law', 'start');
+    await hold(app);
+    await app.option('Right for a1').click();
+    await expect(app.id('question-text')).toHaveText('Text of a2?');
+    await app.pass(80);
+    await page.mouse.down();
+    await app.pass(180);
+    await page.mouse.up();
+    await app.id('finish').click();
+    await expect(app.id('dialog')).toContainText('3 questions are unanswered.');
+  });
+
+  test('a press stays with the question that it began on', async ({ app, page }) => {
+    await app.tap('tile-topics', 'topic-law', 'start');
+    await app.option('Wrong for a1').hover();
+    await hold(app);
+    await page.mouse.down();
+    await app.id('map-3').dispatchEvent('click');
+    await expect(app.id('question-text')).toHaveText('Text of a3?');
+    await page.mouse.up();
+    await app.id('finish').click();
+    await expect(app.id('dialog')).toContainText('4 questions are unanswered.');
+  });
+
+  test('a keyboard answers as fast as it likes', async ({ app }) => {
+    await app.tap('tile-topics', 'topic-law', 'start');
+    await hold(app);
+    await app.option('Right for a1').press('Enter');
+    await app.option('Right for a2').press('Enter');
+    await expect.poll(() => storedPicks(app)).toHaveLength(2);
+  });
+
+  test('a double tap on a law link opens it once', async ({ app }) => {
+    const opened = await app.catchLinks();
+    await app.tap('tile-legislation');
+    await expect(app.id('law-link')).toBeVisible();
+    await hold(app);
+    await app.id('law-link').dblclick();
+    expect(await opened()).toHaveLength(1);
+  });
 });

@@ -64,24 +64,74 @@ test('unreadable settings lead to the category choice, with progress intact', as
   await expect(app.id('check-updates')).not.toContainText('Last checked');
 });
 
-test('a screen that cannot be read offers a retry', async ({ app }) => {
+test('a screen that cannot be read is reported, and offers a retry', async ({ app }) => {
+  const reported = await app.catchReports();
   await app.write([{ sql: 'ALTER TABLE lawDocs RENAME TO away' }]);
   await app.tap('tile-legislation');
   await expect(app.text("Couldn't load this screen")).toBeVisible();
+  expect(await reported()).toEqual(['storage']);
   await app.write([{ sql: 'ALTER TABLE away RENAME TO lawDocs' }]);
   await app.tap('try-again');
   await expect(app.id('document-act')).toBeVisible();
 });
 
-test('a crash in drawing is reported, and the app starts afresh', async ({ app, page }) => {
+test('a crash in drawing is reported, and the app starts afresh', async ({ app }) => {
   app.expectedProblems.push(/TypeError/);
-  await page.evaluate(() => {
-    window.services.crashReporter.report = (_, area) => (window.reported = area);
-  });
-  await app.write([{ sql: "UPDATE questions SET options = '7' WHERE id = 'a1'" }]);
-  await app.tap('tile-questions', 'question-a1');
+  const reported = await app.catchReports();
+  await app.write([{ sql: "UPDATE questions SET options = '7' WHERE id = 'a4'" }]);
+  await app.tap('tile-questions', 'question-a4');
   await expect(app.text('Something went wrong')).toBeVisible();
-  expect(await page.evaluate(() => window.reported)).toBe('render');
+  expect(await reported()).toEqual(['render']);
   await app.tap('try-again');
   await expect(app.id('tile-mistakes')).toHaveText('My Mistakes1');
+});
+
+test('after a crash inside a sheet, Try again starts without it', async ({ app }) => {
+  app.expectedProblems.push(/TypeError/);
+  await app.write([{ sql: "UPDATE provisions SET relatedIds = '7'" }]);
+  await app.tap('take-step');
+  await app.play('+');
+  await app.tap('law-reference', 'try-again', 'resume');
+  await expect(app.id('verdict')).toContainText('1 of 2');
+});
+
+/** Points an index at a table's page, which SQLite meets as a malformed file. */
+async function breakIndex(app, name) {
+  const page = "(SELECT rootpage FROM sqlite_master WHERE name = 'categories')";
+  await app.write(
+    [
+      'PRAGMA writable_schema = ON',
+      `UPDATE sqlite_master SET rootpage = ${page} WHERE name = '${name}'`,
+      'PRAGMA writable_schema = RESET',
+    ].map(sql => ({ sql })),
+  );
+}
+
+test('a damaged database is named as such, leaves Settings in reach, and is repaired', async ({
+  app,
+  page,
+}) => {
+  await breakIndex(app, 'sqlite_autoindex_provisionReads_1');
+  await page.reload();
+  await expect(app.text("The app's data is damaged")).toBeVisible();
+  await app.tap('open-settings', 'back', 'repair');
+  await expect(
+    page.getByText('All of your progress, favourites and notes were saved.'),
+  ).toBeVisible();
+  await app.tap('confirm');
+  await expect(app.id('tile-mistakes')).toHaveText('My Mistakes1');
+  await page.reload();
+  await expect(app.id('tile-mistakes')).toHaveText('My Mistakes1');
+});
+
+test('a write into a damaged database offers the repair, not a retry', async ({ app }) => {
+  await app.tap('tile-questions', 'question-a1');
+  await expect(app.id('explanation')).toBeVisible();
+  await breakIndex(app, 'sqlite_autoindex_favourites_1');
+  await app.tap('star');
+  await expect(app.id('confirm')).toHaveText('Repair');
+  await app.tap('confirm');
+  await expect(app.text('The app works again')).toBeVisible();
+  await app.tap('confirm', 'tile-questions', 'question-a1', 'star');
+  await expect(app.id('star')).toBeChecked();
 });

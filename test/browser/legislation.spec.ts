@@ -1,15 +1,6 @@
 import realBank from '../../src/assets/bank.json';
-import { edited, smallBank } from '../support/banks';
+import { edited, fullBank, smallBank } from '../support/banks';
 import { expect, test } from './app';
-
-/** Catches links on their way to the browser, which must never request them. */
-async function catchLinks({ page }) {
-  await page.evaluate(() => {
-    window.opened = [];
-    window.open = url => window.opened.push(url);
-  });
-  return () => page.evaluate(() => window.opened);
-}
 
 test.describe(() => {
   test.beforeEach(({ app }) =>
@@ -19,7 +10,7 @@ test.describe(() => {
   test('a wrong answer leads to its provision and its source, and back to the same place', async ({
     app,
   }) => {
-    const opened = await catchLinks(app);
+    const opened = await app.catchLinks();
     await app.tap('tile-training', 'stage-law');
     await expect(app.id('question-text')).toBeVisible();
     await expect(app.id('law-reference')).toBeHidden();
@@ -43,7 +34,7 @@ test.describe(() => {
   });
 
   test('a link follows the connection', async ({ app, context }) => {
-    const opened = await catchLinks(app);
+    const opened = await app.catchLinks();
     await app.tap('tile-legislation');
     await context.setOffline(true);
     await expect(app.id('law-link')).toHaveText("Opens when you're online");
@@ -62,7 +53,7 @@ test.describe(() => {
   });
 
   test('nothing but a web link reaches the opener', async ({ app }) => {
-    const opened = await catchLinks(app);
+    const opened = await app.catchLinks();
     await app.write([{ sql: "UPDATE lawDocs SET url = 'sms:112'" }]);
     await app.tap('tile-legislation', 'law-link');
     await expect(app.text('sms:112')).toBeVisible();
@@ -105,7 +96,7 @@ test('search finds a citation as people type it', async ({ app }) => {
     ['п.77', 'п. 77'],
   ]) {
     await app.id('search').fill(query);
-    await expect(app.id(/^provision-/).first()).toContainText(citation);
+    await app.expectTexts(/^provision-/, [citation]);
   }
   await app.id('search').fill('мушкет');
   await expect(app.text('Nothing found')).toBeVisible();
@@ -137,4 +128,74 @@ test('What changed sets old answers beside new, lists changes newest first, and 
   await expect(app.id('explanation')).toContainText(
     `An old ticket may still expect: ${formerAnswer}`,
   );
+});
+
+test('search finds a rule by its citation or by everyday words, and marks the words', async ({
+  app,
+}) => {
+  await app.install({ lang: 'ru' });
+  await app.tap('tile-legislation');
+  for (const [query, citation] of [
+    ['Закон «Об оружии», ст. 24', /ст\.\u00a024/],
+    ['ч. 1 ст. 224 УК РФ', /ст\.\u00a0224/],
+    ['сейфы', /п\.\u00a059/],
+  ]) {
+    await app.id('search').fill(query);
+    await expect(
+      app
+        .id(/^provision-/)
+        .filter({ hasText: citation })
+        .first(),
+    ).toBeVisible();
+  }
+  const storage = app.id('provision-pp-814-59-home');
+  await expect(storage.getByTestId('match').first()).toHaveText(/^сейф/);
+  await app.id('search').fill('сейф для мушкета');
+  await expect(app.id('list')).toContainText('Нормы со всеми этими словами нет');
+  await expect(storage).toBeInViewport();
+});
+
+test.describe('with related rules and terms', () => {
+  test.beforeEach(({ app }) => app.install({ bank: fullBank() }));
+
+  test('they show only after the answer, and open inside the sheet', async ({ app }) => {
+    await app.tap('take-step');
+    await expect(app.id('question-text')).toBeVisible();
+    await expect(app.id('term')).toBeHidden();
+    await app.play('-');
+    await expect(app.id('term')).toHaveText('StrongboxA safe.');
+    await app.tap('law-reference', 'related-storage');
+    await expect(app.id('sheet')).toContainText('Lock it.');
+    await app.tap('sheet-back');
+    await expect(app.id('sheet')).toContainText('Warn first.');
+    await app.tap('close-sheet');
+    await expect(app.id('verdict')).toBeVisible();
+  });
+
+  test('a related rule opens as a screen, whose link says that it opens the whole act', async ({
+    app,
+  }) => {
+    await app.tap('tile-legislation', 'view-mustRead', 'provision-use', 'related-storage');
+    await expect(app.id(/^law-link/)).toHaveText([
+      'Open the whole act on law.test',
+      'Look in it for: ст. 22',
+    ]);
+    await app.tap('back');
+    await expect(app.id('law-link')).toHaveText('Open on law.test');
+  });
+
+  test('the glossary is a view, is found by search, and leads to its rule', async ({ app }) => {
+    await app.tap('tile-legislation', 'view-glossary');
+    await expect(app.id('term-safe')).toBeVisible();
+    await app.id('search').fill('safe');
+    await app.tap('term-safe');
+    await expect(app.id('provision')).toContainText('Lock it.');
+  });
+});
+
+test('a heading breaks a word that cannot fit only at a soft hyphen', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.install({ lang: 'ru', font: '2' });
+  await app.tap('tile-legislation');
+  expect(await page.getByRole('heading').first().textContent()).toMatch(/^За\u00adко\u00adно/);
 });

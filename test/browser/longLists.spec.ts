@@ -10,7 +10,8 @@ async function expectScrollKept(app, prefix) {
   const rowAtCentre = () =>
     app.page.evaluate(start => {
       const rows = [...document.querySelectorAll(`[data-testid^=${start}-]`)];
-      return rows.find(row => row.getBoundingClientRect().top > 300)?.dataset.testid;
+      return rows.find(row => Math.abs(row.getBoundingClientRect().top - 350) < 250)?.dataset
+        .testid;
     }, prefix);
   const row = await rowAtCentre();
   await app.id(row).scrollIntoViewIfNeeded();
@@ -29,7 +30,7 @@ test('2,000 mistakes draw few rows, keep their scroll position and offer a short
 }) => {
   await app.install({ bank: 'large' });
   const sql = `INSERT INTO questionProgress
-    SELECT id, CASE WHEN position < 20 THEN 5 ELSE 1 END, 0, 'wrong', 1, 0, NULL, ''
+    SELECT id, CASE WHEN position < 20 THEN 5 ELSE 1 END, 0, 'wrong', 1, 0, NULL, '', 0, 'plain', 'plain', NULL
     FROM questions WHERE position < 2000`;
   await app.write([{ sql }]);
   await app.page.reload();

@@ -66,7 +66,7 @@ test('a round killed at question 4 resumes as it was, and an early Finish spares
   await expect(app.id('verdict')).toContainText('Cleared');
   await expect(app.id('explanation')).toContainText(`Explanation of ${cleared}.`);
 
-  await app.tap('finish');
+  await app.finishEarly();
   await expect(app.id('next-round')).toHaveText('Next round (8 left)');
   await expect(app.id(/^figure-/)).toHaveText(['2', '0', '1']);
   const moved = { [cleared]: [3, 2], [alsoCleared]: [3, 2], [missed]: [3, 0] };
@@ -108,17 +108,17 @@ test("a Result offers exactly its own mistakes, and a round's names the law to r
     await expect(app.id(`figure-${outcome}`)).toHaveText('1');
   }
   await app.tap('other-mistakes');
-  await app.expectRows('mistake', ['b1', 'b2']);
+  expect((await app.play('++')).sort()).toEqual(['b1', 'b2']);
 });
 
 test('a Result no longer offers a mistake that was cleared from its review', async ({ app }) => {
   await app.tap('tile-training', 'stage-law');
   await app.play('-');
-  await app.tap('finish', 'review-a1', 'law-reference', 'start');
+  await app.tap('finish', 'confirm', 'review-a1', 'law-reference', 'start');
   await app.play('+');
-  await app.tap('finish', 'retry');
+  await app.tap('finish', 'confirm', 'retry');
   await app.play('+');
-  await app.tap('finish');
+  await app.finishEarly();
   await expect(app.id('result-headline')).toHaveText('50%');
   await app.tap('back', 'back', 'back');
   await expect(app.id('review-a1')).toBeVisible();
@@ -136,17 +136,14 @@ test('the three views order and group the list, and each group starts its own ro
   await app.expectRows('mistake', ['b1', 'a1', 'a3']);
   await expect(app.text('Hard')).toHaveCount(1);
   await app.tap('view-topic');
-  await expect(app.id('group')).toHaveText(['Law topicPractise 2', 'Handling topicPractise 1']);
+  await app.expectTexts('group', ['Law topicPractise 2', 'Handling topicPractise 1']);
   await app.tap('view-law');
-  await expect(app.id('group')).toContainText([
-    'ст. 22Storage',
-    'ст. 24Use',
-    'Not tied to a provision',
-  ]);
-  await app.id('law-reference').first().click();
+  await app.expectTexts('group', ['ст. 22Storage', 'ст. 24Use', 'Not tied to a provision']);
+  const storage = app.id('group').filter({ hasText: 'Storage' });
+  await app.press(storage.getByTestId('law-reference'));
   await expect(app.id('provision')).toContainText('Lock it.');
   await app.tap('back');
-  await app.id('start-group').first().click();
+  await app.press(storage.getByTestId('start-group'));
   await expect(app.text('Question 1 of 1')).toBeVisible();
   await expect(app.id('question-text')).toHaveText('Text of a3?');
 });
@@ -172,7 +169,7 @@ test('a re-check falls due after a day, and outlives a reset of statistics', asy
   await app.train('handling', '-');
   await expect(app.id('recheck')).toBeHidden();
   await app.pass(DAY);
-  await expect(app.id('recheck')).toContainText('2 cleared questions');
+  await expect(app.id('banner')).toContainText('2 cleared questions');
 
   await app.tap('open-settings', 'reset-statistics', 'confirm', 'back');
   expect(await app.query('SELECT * FROM attemptAnswers')).toEqual([]);
@@ -211,3 +208,37 @@ for (const [reducedMotion, isAnimated] of [
     expect(transform !== 'scale(1)').toBe(isAnimated);
   });
 }
+
+test('Undo names its question, stays in sight and outlives opening another', async ({ app }) => {
+  await app.train('handling', '------');
+  await app.tap('tile-mistakes');
+  await app.press(app.id('mistake-b1').getByTestId('remove'));
+  await app.tap('mistake-b4', 'back');
+  await expect(app.id('removed-b1')).toContainText('Text of b1?');
+  await expect(app.id('undo')).toBeInViewport({ ratio: 1 });
+  await app.tap('undo', 'back');
+  await expect(app.id('tile-mistakes')).toHaveText('My Mistakes6');
+});
+
+test('a paused round resumes from the list, and after a reset shows no old streak', async ({
+  app,
+}) => {
+  await app.train('law', '---');
+  await app.tap('tile-mistakes', 'start');
+  await app.play('+');
+  await app.tap('back', 'confirm', 'resume');
+  await expect(app.id('verdict')).toContainText('1 of 2');
+  await app.tap(
+    'back',
+    'confirm',
+    'back',
+    'open-settings',
+    'reset-mistakes',
+    'confirm',
+    'back',
+    'resume',
+  );
+  await expect(app.text('Question 1 of 1')).toBeVisible();
+  await expect(app.id('verdict')).toHaveText('Right');
+  await expect(app.page.getByLabel('Right answers in a row')).toBeHidden();
+});

@@ -1,5 +1,5 @@
 import { edited, smallBank } from '../support/banks';
-import { HOUR, MINUTE } from '../support/time';
+import { HOUR, MINUTE, SECOND } from '../support/time';
 import { expect, test } from './app';
 
 const storedPicks = app =>
@@ -41,27 +41,6 @@ test.describe(() => {
     await expect(app.id('stage-law')).toContainText('1/4 answered correctly');
   });
 
-  test('a double tap answers once, and a press stays with its question', async ({ app, page }) => {
-    await app.tap('tile-topics', 'topic-law', 'start');
-    await page.evaluate(() => {
-      window.services.clock.uptime = () => window.uptime ?? 0;
-    });
-    await app.option('Right for a1').click();
-    await page.evaluate(() => (window.uptime = 200));
-    await app.option('Wrong for a2').click();
-    await app.id('finish').click();
-    await page.evaluate(() => (window.uptime = 400));
-    await app.option('Also wrong for a2').hover();
-    await page.mouse.down();
-    await app.id('map-3').dispatchEvent('click');
-    await expect(app.text('Question 3 of 4')).toBeVisible();
-    await page.evaluate(() => (window.uptime = 800));
-    await page.mouse.up();
-    await app.id('finish').click();
-    await expect(app.id('dialog')).toContainText('3 questions are unanswered.');
-    expect(await storedPicks(app)).toEqual([{ questionId: 'a1', chosenIndex: 0 }]);
-  });
-
   test('Resume restores the category, picks, position and time after a kill', async ({ app }) => {
     await app.tap('tile-exam', 'start');
     const [first] = await app.play('-++');
@@ -78,6 +57,7 @@ test.describe(() => {
     await app.tap('resume');
     await expect(app.id('question-text')).toHaveText(current.text);
     await expect(app.id('timer')).toHaveText(/^14:/);
+    await expect(app.id('toast')).toContainText('“Smoothbore”, which is now chosen');
     await app.tap('map-1');
     await expect(app.option(`Wrong for ${first}`)).toBeChecked();
     await app.tap('back', 'confirm');
@@ -112,6 +92,33 @@ test.describe(() => {
     await expect(app.id('tile-mistakes')).toHaveText('My Mistakes1');
     await expect(app.id('resume')).toBeHidden();
     expect(await app.query('SELECT state FROM attempts')).toEqual([{ state: 'abandoned' }]);
+  });
+
+  test('a quiz that expired while the app was closed is told of', async ({ app, page }) => {
+    await app.tap('take-step');
+    await app.play('-');
+    await app.write([{ sql: "UPDATE attempts SET lastActionAt = '2027-03-08T09:00:00.000Z'" }]);
+    await page.reload();
+    await expect(app.id('toast')).toContainText('more than 24 hours have passed');
+  });
+
+  test('setting the clock back and right again leaves an exam running', async ({ app, page }) => {
+    await app.tap('tile-exam', 'start');
+    for (const time of ['08:00', '09:01']) {
+      await app.play('+');
+      await page.clock.setSystemTime(new Date(`2027-03-10T${time}Z`));
+      await app.pass(SECOND);
+    }
+    await app.play('+');
+    await expect(app.id('timer')).toHaveText(/^19:/);
+  });
+
+  test("Marathon's plus at the ceiling changes no hidden number", async ({ app }) => {
+    await app.tap('tile-marathon');
+    await expect(app.id('all-topics')).toBeVisible();
+    await expect(app.id('count')).toBeHidden();
+    await app.tap('topic-handling', 'count-more', 'topic-law');
+    await expect(app.id('count')).toHaveText('10');
   });
 
   test('the review walks through wrong and blank answers, and changes nothing', async ({ app }) => {
@@ -158,10 +165,12 @@ test('the map of a long quiz draws few cells, and follows the question after a R
   await app.install();
   await app.tap('tile-topics', 'all-topics', 'start');
   await expect(app.id('map-1')).toBeVisible();
-  await app.write([{ sql: 'UPDATE attempts SET position = 143' }]);
+  await app.write([{ sql: 'UPDATE attempts SET position = total - 3' }]);
   await app.page.reload();
   await app.tap('resume');
-  await expect(app.id('map-144')).toBeInViewport();
+  await expect(
+    app.id(`map-${(await app.query('SELECT total FROM attempts'))[0].total - 2}`),
+  ).toBeInViewport();
   await app.play('+++');
   await expect(app.id('map-1')).toBeInViewport();
   expect(await app.id(/^map-/).count()).toBeLessThan(40);

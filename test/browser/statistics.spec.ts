@@ -62,3 +62,19 @@ for (const exams of [1, 3, 300]) {
     await page.screenshot({ path: `test-results/screens/charts/exams-${exams}.png` });
   });
 }
+
+test("statistics name their category, leave out an exam's blanks, and start a stage", async ({
+  app,
+}) => {
+  await app.install({ bank: smallBank() });
+  await app.train('law', '+');
+  await app.tap('tile-exam', 'start');
+  await app.play('--');
+  await app.tap('finish', 'confirm', 'go-home', 'tab-statistics');
+  await expect(app.id('statistics-category')).toContainText('Smoothbore');
+  await expect(app.id(/^figure-/)).toHaveText(['2', '0%', '3']);
+  await expect(app.text('Pass rate: 0 of 1 exams')).toBeVisible();
+  await expect(app.id('exam-chart').locator('circle')).toBeInViewport({ ratio: 1 });
+  await app.tap('accuracy-shotguns');
+  await expect(app.id('question-text')).toHaveText('Text of s1?');
+});

@@ -14,6 +14,8 @@ import { Text } from '../ui/Text';
 interface Props {
   url: string;
   isOfficial?: boolean;
+  /** The place to look for, where the link cannot lead straight to it. */
+  citation?: string;
 }
 
 function Unopened({ url }: { url: string }): ReactNode {
@@ -24,7 +26,7 @@ function Unopened({ url }: { url: string }): ReactNode {
       <Text variant="caption" color="danger">
         {t('law.openFailed')}
       </Text>
-      <Text selectable variant="small">
+      <Text selectable isVerbatim variant="small">
         {url}
       </Text>
     </View>
@@ -32,11 +34,13 @@ function Unopened({ url }: { url: string }): ReactNode {
 }
 
 /** Every link out of the app. It opens in the system's browser. */
-export function LawLink({ url, isOfficial = false }: Props): ReactNode {
+export function LawLink({ url, isOfficial = false, citation }: Props): ReactNode {
   const { t } = useTexts();
   const { services, connection } = useRuntime();
   const isOnline = useStore(connection, state => state.isOnline);
   const [hasFailed, setFailed] = useState(false);
+  const reach = citation === undefined ? 'page' : 'wholeAct';
+  const site = siteName(url);
   const testID = isOfficial ? 'official-link' : 'law-link';
 
   async function open(): Promise<void> {
@@ -53,11 +57,16 @@ export function LawLink({ url, isOfficial = false }: Props): ReactNode {
     // The official link stands beside the main one, which says this for both.
     return (
       !isOfficial && (
-        <View testID={testID} style={[layout.tightRow, styles.offline]}>
+        <View style={[layout.tightRow, styles.offline]}>
           <Icon name="offline" color="muted" />
-          <Text variant="caption" color="muted" style={layout.fill}>
-            {t('law.offline')}
-          </Text>
+          <View style={layout.fill}>
+            <Text variant="tag" color="muted">
+              {t('law.linkTo', { site })}
+            </Text>
+            <Text testID={testID} variant="caption" color="muted">
+              {t('law.offline')}
+            </Text>
+          </View>
         </View>
       )
     );
@@ -70,9 +79,14 @@ export function LawLink({ url, isOfficial = false }: Props): ReactNode {
         kind="secondary"
         isSmall
         icon="external"
-        label={t(isOfficial ? 'law.openOfficial' : 'law.open', { site: siteName(url) })}
+        label={t(`law.open.${isOfficial ? 'official' : reach}`, { site })}
         onPress={open}
       />
+      {citation !== undefined && (
+        <Text testID="law-link-hint" variant="caption" color="muted" style={layout.centredText}>
+          {t('law.lookFor', { citation })}
+        </Text>
+      )}
       {hasFailed && <Unopened url={url} />}
     </>
   );

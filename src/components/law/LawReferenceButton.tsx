@@ -1,31 +1,37 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { cite, type LawReference } from '../../domain/law/law';
 import { layout } from '../../theme/layout';
 import { themedStyles, useTheme } from '../../theme/theme';
 import { radius, space } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
+import { Label } from '../ui/Label';
 import { Tappable } from '../ui/Tappable';
-import { Text } from '../ui/Text';
 
 interface Props {
   law: LawReference;
   label?: string;
+  testID?: string;
   onOpen(law: LawReference): void;
 }
 
-export function LawReferenceButton({ law, label = cite(law), onOpen }: Props): ReactElement {
+export function LawReferenceButton({
+  law,
+  label,
+  testID = 'law-reference',
+  onOpen,
+}: Props): ReactElement {
   const { isCramped } = useTheme();
   return (
     <Tappable
-      testID="law-reference"
+      testID={testID}
       onPress={() => onOpen(law)}
       style={[layout.tightRow, useStyles().reference]}
     >
       {!isCramped && <Icon name="law" />}
-      <Text variant="label" style={layout.fill}>
-        {label}
-        {law.provision && <Text variant="caption" color="muted">{`\n${law.provision.title}`}</Text>}
-      </Text>
+      <View style={layout.fill}>
+        <Label label={label ?? cite(law)} detail={law.provision?.title} />
+      </View>
       <Icon name="forward" />
     </Tappable>
   );

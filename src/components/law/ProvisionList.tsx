@@ -1,4 +1,4 @@
-import { memo, useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   cite,
@@ -8,7 +8,7 @@ import {
   type ProvisionInDoc,
 } from '../../domain/law/law';
 import { useLawMistakes, useReadMarks } from '../../hooks/queries/law';
-import { useStack } from '../../hooks/routes';
+import { useOpenLaw } from '../../hooks/useOpenLaw';
 import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { List, type ListSlots } from '../layout/List';
@@ -24,14 +24,11 @@ interface RowProps {
   mistakes: number;
 }
 
-const ProvisionRow = memo(({ provision, caption, isRead, mistakes }: RowProps): ReactElement => {
+function ProvisionRow({ provision, caption, isRead, mistakes }: RowProps): ReactElement {
   const { t } = useTexts();
-  const stack = useStack();
+  const openLaw = useOpenLaw();
   return (
-    <LinkCard
-      testID={`provision-${provision.id}`}
-      onPress={() => stack.navigate('Provision', { provisionId: provision.id })}
-    >
+    <LinkCard testID={`provision-${provision.id}`} onPress={() => openLaw(referenceTo(provision))}>
       {caption !== '' && (
         <Text variant="caption" color="muted">
           {caption}
@@ -53,7 +50,7 @@ const ProvisionRow = memo(({ provision, caption, isRead, mistakes }: RowProps): 
       )}
     </LinkCard>
   );
-});
+}
 
 interface Props extends ListSlots {
   provisions: ProvisionInDoc[];
@@ -65,24 +62,21 @@ export function ProvisionList({ provisions, isByArticle = false, ...rest }: Prop
   const readIds = useReadMarks().data;
   const mistakes = useLawMistakes('provisionId').data;
 
-  const renderItem = useCallback(
-    (provision: ProvisionInDoc, index: number) => {
-      const heading = headingOf(provision.citation);
-      const previous = provisions[index - 1];
-      const opensArticle = isByArticle && heading !== headingOf(previous?.citation ?? '');
-      return (
-        <>
-          {opensArticle && <Heading>{heading}</Heading>}
-          <ProvisionRow
-            provision={provision}
-            caption={isByArticle ? subdivisionOf(provision.citation) : cite(referenceTo(provision))}
-            isRead={readIds?.has(provision.id) ?? false}
-            mistakes={mistakes?.get(provision.id) ?? 0}
-          />
-        </>
-      );
-    },
-    [provisions, isByArticle, readIds, mistakes],
-  );
-  return <List {...rest} items={provisions} renderItem={renderItem} firstRows={7} />;
+  function renderItem(provision: ProvisionInDoc, index: number): ReactElement {
+    const heading = headingOf(provision.citation);
+    const opensArticle =
+      isByArticle && heading !== headingOf(provisions[index - 1]?.citation ?? '');
+    return (
+      <>
+        {opensArticle && <Heading>{heading}</Heading>}
+        <ProvisionRow
+          provision={provision}
+          caption={isByArticle ? subdivisionOf(provision.citation) : cite(referenceTo(provision))}
+          isRead={readIds?.has(provision.id) ?? false}
+          mistakes={mistakes?.get(provision.id) ?? 0}
+        />
+      </>
+    );
+  }
+  return <List {...rest} items={provisions} renderItem={renderItem} />;
 }

@@ -1,9 +1,9 @@
-import { memo, useId, type ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { useTheme } from '../../theme/theme';
 
-export const Backdrop = memo((): ReactNode => {
+export function Backdrop(): ReactNode {
   const { colors, isDark } = useTheme();
   const gradientId = useId();
   return (
@@ -20,4 +20,4 @@ export const Backdrop = memo((): ReactNode => {
       </Svg>
     )
   );
-});
+}

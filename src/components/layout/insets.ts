@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useMemo } from 'react';
+import { useContext } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../theme/tokens';
@@ -23,7 +23,7 @@ export function useFramePadding(): ViewStyle {
 export function useContentStyle(): StyleProp<ViewStyle> {
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = space.md + (useIsInTab() ? size.tabBar + Math.max(bottom, space.md) : 0);
-  return useMemo(() => [styles.content, { paddingBottom }], [paddingBottom]);
+  return [styles.content, { paddingBottom }];
 }
 
 const styles = StyleSheet.create({

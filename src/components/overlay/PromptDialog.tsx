@@ -17,13 +17,15 @@ export function PromptDialog({
   title,
   message,
   choices,
+  advised = 'confirm',
   isDestructive,
   choose,
 }: Props): ReactElement {
   const mainKind = isDestructive ? 'destructive' : 'primary';
-  const buttons = (['dismiss', 'alternative', 'confirm'] as const).flatMap(choice => {
+  const others = (['dismiss', 'alternative', 'confirm'] as const).filter(each => each !== advised);
+  const buttons = [...others, advised].flatMap(choice => {
     const label = choices[choice];
-    const kind = choice === 'confirm' ? mainKind : 'secondary';
+    const kind = choice === advised ? mainKind : 'secondary';
     return label === undefined ? (
       []
     ) : (

@@ -6,10 +6,11 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../theme/theme';
 import { space } from '../../theme/tokens';
+import { Tappable } from '../ui/Tappable';
 
 /** How to dismiss each open layer, the topmost last. The system's Back button uses it. */
 export const DismissStack = createContext<(() => void)[]>([]);
@@ -41,7 +42,7 @@ export function Scrim({ holds, onDismiss, children }: Props): ReactElement {
         style={[styles.stage, styles[holds], { paddingTop: top + space.md }]}
       >
         {holds === 'sheet' && (
-          <Pressable
+          <Tappable
             testID="scrim"
             aria-hidden
             tabIndex={-1}

@@ -15,10 +15,12 @@ interface Props {
   title: string;
   /** Takes the place of simply closing. */
   onDismiss?(): void;
+  /** For a sheet that has gone deeper: returns to what it showed before. */
+  onBack?(): void;
   children: ReactNode;
 }
 
-export function Sheet({ title, onDismiss, children }: Props): ReactElement {
+export function Sheet({ title, onDismiss, onBack, children }: Props): ReactElement {
   const { t } = useTexts();
   const { overlay } = useRuntime();
   const styles = useStyles();
@@ -39,6 +41,15 @@ export function Sheet({ title, onDismiss, children }: Props): ReactElement {
         ]}
       >
         <View style={styles.header}>
+          {onBack && (
+            <IconButton
+              testID="sheet-back"
+              icon="back"
+              label={t('common.back')}
+              onPress={onBack}
+              style={styles.back}
+            />
+          )}
           <Text role="heading" variant="header" style={layout.fill}>
             {title}
           </Text>
@@ -62,5 +73,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
+  back: { marginLeft: -space.gap },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.md },
 }));

@@ -1,17 +1,21 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useMarks, useSetStar } from '../../hooks/queries/marks';
 import { useRuntime } from '../../hooks/runtime';
 import { useTexts } from '../../i18n/texts';
 import { IconButton } from '../ui/IconButton';
-import { NoteSheet } from './NoteSheet';
 import { StarButton } from './StarButton';
 
+interface Props {
+  questionId: string;
+  isRetired?: boolean;
+}
+
 /** A question's star and note, for a screen's header. */
-export const MarkButtons = memo(({ questionId }: { questionId: string }): ReactElement => {
+export function MarkButtons({ questionId, isRetired = false }: Props): ReactElement {
   const { t } = useTexts();
   const { overlay } = useRuntime();
   const marks = useMarks().data;
-  const setStar = useSetStar();
+  const setStar = useSetStar(isRetired);
   const hasNote = marks?.notes.has(questionId);
   return (
     <>
@@ -24,8 +28,8 @@ export const MarkButtons = memo(({ questionId }: { questionId: string }): ReactE
         icon="note"
         fill={hasNote ? 'mark' : undefined}
         label={t(hasNote ? 'note.edit' : 'note.add')}
-        onPress={() => overlay.present(<NoteSheet questionId={questionId} />)}
+        onPress={() => overlay.present({ kind: 'note', questionId })}
       />
     </>
   );
-});
+}

@@ -4,7 +4,6 @@ import { useRuntime } from '../../hooks/runtime';
 import { useTexts } from '../../i18n/texts';
 import { TappableCard } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { NoteSheet } from './NoteSheet';
 
 /** The question's note, if it has one. A tap opens the editor. */
 export function NoteCard({ questionId }: { questionId: string }): ReactNode {
@@ -15,12 +14,14 @@ export function NoteCard({ questionId }: { questionId: string }): ReactNode {
     note !== undefined && (
       <TappableCard
         accessibilityHint={t('note.edit')}
-        onPress={() => overlay.present(<NoteSheet questionId={questionId} />)}
+        onPress={() => overlay.present({ kind: 'note', questionId })}
       >
         <Text variant="caption" color="muted">
           {t('note.yours')}
         </Text>
-        <Text testID="note-text">{note}</Text>
+        <Text testID="note-text" isVerbatim>
+          {note}
+        </Text>
       </TappableCard>
     )
   );

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
-import { isBlank, limitEdit, NOTE_LIMIT, noteLength } from '../../domain/progress/note';
+import { limitEdit, NOTE_LIMIT, noteLength } from '../../domain/progress/note';
 import { useMarks, useSaveNote } from '../../hooks/queries/marks';
 import { useRuntime } from '../../hooks/runtime';
 import { useTexts } from '../../i18n/texts';
@@ -19,18 +19,14 @@ export function NoteSheet({ questionId }: { questionId: string }): ReactElement 
   const { colors } = useTheme();
   const styles = useStyles();
   const marks = useMarks();
-  const saveNote = useSaveNote(questionId);
   const stored = marks.data?.notes.get(questionId) ?? '';
+  const saveNote = useSaveNote(questionId, stored);
   const [draft = stored, setDraft] = useState<string>();
   const length = noteLength(draft);
 
   async function save(text: string): Promise<void> {
-    if (!(await saveNote(text))) {
-      return;
-    }
-    overlay.close();
-    if (!isBlank(text + stored)) {
-      overlay.toast(t(isBlank(text) ? 'note.deleted' : 'note.saved'));
+    if (await saveNote(text)) {
+      overlay.close();
     }
   }
 

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import type { ShownOption } from '../../domain/quiz/options';
 import { useTexts } from '../../i18n/texts';
@@ -11,7 +11,9 @@ import { RadioRing } from '../ui/RadioRing';
 import { Text } from '../ui/Text';
 
 interface Props {
+  questionId: string;
   options: ShownOption[];
+  rightRef?: Ref<View>;
   /** Left out once the verdict is shown. */
   onPick?(index: number): void;
 }
@@ -33,16 +35,18 @@ function verdictOn({ isCorrect, isChosen }: ShownOption, t: TFunction): Verdict 
   return isChosen ? { icon: 'wrong', color: 'danger', word: t('question.yourAnswer') } : null;
 }
 
-export function Options({ options, onPick }: Props): ReactElement {
+export function Options({ questionId, options, rightRef, onPick }: Props): ReactElement {
   const { t } = useTexts();
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={t('question.options')} style={layout.stack}>
-      {options.map(option => {
+      {options.map((option, place) => {
         const verdict = onPick ? null : verdictOn(option, t);
         return (
           <TappableCard
-            key={option.index}
+            key={place}
+            ref={option.isCorrect ? rightRef : undefined}
+            subject={questionId}
             role="radio"
             aria-checked={option.isChosen}
             aria-label={option.text}

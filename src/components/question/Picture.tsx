@@ -1,19 +1,43 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Image, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useRuntime } from '../../hooks/runtime';
 import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { themedStyles } from '../../theme/theme';
 import { radius, space } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
-/** A question's image, or a placeholder when it is missing or will not decode. */
+const USUAL_RATIO = 2;
+/** Of the window's height. */
+const TALLEST = 0.6;
+
+/** Width over height: a guess until the image has been read, and null if it will not decode. */
+function useAspectRatio(dataUrl: string | null): number | null {
+  const [measured, setMeasured] = useState<{ dataUrl: string; ratio: number | null }>();
+  useEffect(() => {
+    if (dataUrl !== null) {
+      Image.getSize(
+        dataUrl,
+        (width, height) => setMeasured({ dataUrl, ratio: width / height }),
+        () => setMeasured({ dataUrl, ratio: null }),
+      );
+    }
+  }, [dataUrl]);
+  return measured?.dataUrl === dataUrl ? measured.ratio : USUAL_RATIO;
+}
+
+/** A question's image, which a tap enlarges, or a placeholder when it is missing or broken. */
 export function Picture({ dataUrl }: { dataUrl: string | null }): ReactElement {
   const { t } = useTexts();
+  const { overlay } = useRuntime();
+  const { height } = useSafeAreaFrame();
   const styles = useStyles();
-  const [brokenUrl, setBrokenUrl] = useState<string | null>(null);
+  const aspectRatio = useAspectRatio(dataUrl);
 
-  if (dataUrl === null || dataUrl === brokenUrl) {
+  if (dataUrl === null || aspectRatio === null) {
     return (
       <View testID="image-placeholder" style={styles.placeholder}>
         <Icon name="noImage" color="muted" size={32} />
@@ -24,25 +48,23 @@ export function Picture({ dataUrl }: { dataUrl: string | null }): ReactElement {
     );
   }
   return (
-    <Image
-      testID="image"
-      accessible
-      aria-label={t('question.picture')}
-      source={{ uri: dataUrl }}
-      resizeMode="contain"
-      onError={() => setBrokenUrl(dataUrl)}
-      style={styles.picture}
-    />
+    <Tappable
+      aria-label={t('question.enlarge')}
+      onPress={() => overlay.present({ kind: 'picture', dataUrl, aspectRatio })}
+      style={[styles.frame, { maxWidth: height * TALLEST * aspectRatio }]}
+    >
+      <Image testID="image" source={{ uri: dataUrl }} style={[styles.picture, { aspectRatio }]} />
+      <View style={styles.hint}>
+        <Icon name="enlarge" color="ink" size={16} />
+      </View>
+    </Tappable>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  picture: {
-    width: '100%',
-    aspectRatio: 2,
-    borderRadius: radius.md,
-    backgroundColor: colors.paper,
-  },
+  frame: { width: '100%', alignSelf: 'center' },
+  picture: { width: '100%', borderRadius: radius.md, backgroundColor: colors.paper },
+  hint: { position: 'absolute', right: space.xs, bottom: space.xs },
   placeholder: {
     alignItems: 'center',
     gap: space.xs,

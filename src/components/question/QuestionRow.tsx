@@ -1,48 +1,57 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { labelOf, type ListedQuestion } from '../../domain/bank/question';
+import type { Standing } from '../../domain/progress/progress';
 import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/tokens';
 import { TappableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { ProgressMark } from './ProgressMark';
+import { RightAnswerOf } from './RightAnswer';
 import { StarButton } from './StarButton';
 
 interface Props {
   question: ListedQuestion;
+  standing: Standing;
   isStarred: boolean;
   note: string | undefined;
+  showsAnswer: boolean;
   onOpen(questionId: string): void;
   onStar(questionId: string, isStarred: boolean): void;
 }
 
-export const QuestionRow = memo(
-  ({ question, isStarred, note, onOpen, onStar }: Props): ReactElement => {
-    const { t } = useTexts();
-    return (
-      <View testID={`question-${question.id}`}>
-        <TappableCard onPress={() => onOpen(question.id)}>
-          <Text variant="tag" color="muted" style={styles.number}>
+export function QuestionRow(props: Props): ReactElement {
+  const { question, standing, isStarred, note, showsAnswer, onOpen, onStar } = props;
+  const { t } = useTexts();
+  const { id } = question;
+  return (
+    <View testID={`question-${id}`}>
+      <TappableCard subject={id} onPress={() => onOpen(id)}>
+        <View style={[layout.tightRow, styles.number]}>
+          <Text variant="tag" color="muted">
             {t('question.number', { label: labelOf(question) })}
           </Text>
-          <Text>{question.text}</Text>
-          {note !== undefined && (
-            <View style={layout.tightRow}>
-              <Icon name="note" color="muted" size={16} />
-              <Text variant="caption" color="muted" numberOfLines={2} style={layout.fill}>
-                {note}
-              </Text>
-            </View>
-          )}
-        </TappableCard>
-        <View style={styles.corner}>
-          <StarButton isStarred={isStarred} onChange={value => onStar(question.id, value)} />
+          <ProgressMark progress={standing} size={16} />
         </View>
+        <Text numberOfLines={showsAnswer ? undefined : 3}>{question.text}</Text>
+        {showsAnswer && <RightAnswerOf id={id} wording="plain" />}
+        {note !== undefined && (
+          <View style={layout.tightRow}>
+            <Icon name="note" color="muted" size={16} />
+            <Text isVerbatim variant="caption" color="muted" numberOfLines={2} style={layout.fill}>
+              {note}
+            </Text>
+          </View>
+        )}
+      </TappableCard>
+      <View style={styles.corner}>
+        <StarButton isStarred={isStarred} onChange={value => onStar(id, value)} />
       </View>
-    );
-  },
-);
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   number: { marginRight: space.xl },

@@ -1,7 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { FullQuestion } from '../../domain/bank/question';
+import { wordingOf, type WordingKind } from '../../domain/bank/wording';
+import { missesOf } from '../../domain/progress/progress';
 import type { Answer } from '../../domain/quiz/attempt';
 import { optionsOf } from '../../domain/quiz/options';
+import { useProgress } from '../../hooks/queries/progress';
 import { useOpenLaw } from '../../hooks/useOpenLaw';
 import { useTexts } from '../../i18n/texts';
 import { Scroll } from '../layout/Scroll';
@@ -15,26 +18,29 @@ import { StreakLine } from './StreakLine';
 
 interface Props {
   question: FullQuestion;
+  wording: WordingKind;
   answer?: Answer;
+  children?: ReactNode;
 }
 
 /** A question to read, with its right answer. Looking at it moves no progress. */
-export function SolvedQuestion({ question, answer }: Props): ReactElement {
+export function SolvedQuestion({ question, wording, answer, children }: Props): ReactElement {
   const { t } = useTexts();
-  const { isInMistakes, correctStreak, timesSeen, timesCorrect } = question.progress;
+  const progress = useProgress(question.id);
   return (
     <Scroll key={question.id}>
       {question.retired && <Notice icon="archive">{t('question.archived')}</Notice>}
-      <QuestionCard question={question} />
+      <QuestionCard question={question} wording={wording} />
       {answer?.chosenIndex === null && <Notice icon="blank">{t('question.leftBlank')}</Notice>}
-      <Options options={optionsOf(question, answer)} />
-      <Explanation question={question} onOpenLaw={useOpenLaw()} />
-      {isInMistakes && (
+      <Options questionId={question.id} options={optionsOf(wordingOf(question, wording), answer)} />
+      <Explanation question={question} wording={wording} onOpenLaw={useOpenLaw()} />
+      {progress?.isInMistakes && !question.retired && (
         <Card testID="streak">
           <Text variant="label">{t('streak.inMistakes')}</Text>
-          <StreakLine streak={correctStreak} misses={timesSeen - timesCorrect} />
+          <StreakLine streak={progress.correctStreak} misses={missesOf(progress)} />
         </Card>
       )}
+      {children}
     </Scroll>
   );
 }

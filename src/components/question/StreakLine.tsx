@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { isHard } from '../../domain/progress/mistakes';
-import { STREAK_TO_CLEAR } from '../../domain/progress/progress';
+import { isHard, STREAK_TO_CLEAR } from '../../domain/progress/progress';
 import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { Tag } from '../ui/Tag';

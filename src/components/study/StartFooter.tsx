@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
@@ -9,10 +9,12 @@ import { Text } from '../ui/Text';
 interface Props {
   /** The number of questions that the test will have. With none, Start is disabled. */
   count: number;
+  /** Stands above Start in place of the count, which it must then show itself. */
+  settings?: ReactNode;
   onStart(): void;
 }
 
-export function StartFooter({ count, onStart }: Props): ReactElement {
+export function StartFooter({ count, settings, onStart }: Props): ReactElement {
   const { t } = useTexts();
   const size =
     count > 0
@@ -21,9 +23,11 @@ export function StartFooter({ count, onStart }: Props): ReactElement {
   useAnnouncement(size);
   return (
     <Footer>
-      <Text testID="test-size" variant="caption" color="muted" style={layout.centredText}>
-        {size}{' '}
-      </Text>
+      {settings || (
+        <Text testID="test-size" variant="caption" color="muted" style={layout.centredText}>
+          {size}
+        </Text>
+      )}
       <Button testID="start" label={t('common.start')} disabled={count === 0} onPress={onStart} />
     </Footer>
   );

@@ -14,9 +14,8 @@ const INK = {
   disabled: 'muted',
 } satisfies Record<string, ColorName>;
 
-interface Props extends Omit<TappableProps, 'children' | 'onPress'> {
+interface Props extends Omit<TappableProps, 'children'> {
   label: string;
-  onPress(): void;
   kind?: Exclude<keyof typeof INK, 'disabled'>;
   icon?: IconName;
   isSmall?: boolean;
@@ -24,7 +23,6 @@ interface Props extends Omit<TappableProps, 'children' | 'onPress'> {
 
 export function Button({
   label,
-  onPress,
   kind = 'primary',
   icon,
   isSmall,
@@ -36,7 +34,7 @@ export function Button({
   return (
     <Tappable
       {...rest}
-      onPress={() => onPress()}
+
       style={[styles.button, styles[look], isSmall && styles.small, style]}
       pressedStyle={kind === 'primary' ? styles.primaryPressed : undefined}
     >

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { themedStyles, useTheme } from '../../theme/theme';
 import { radius, space } from '../../theme/tokens';
 import { Tappable } from './Tappable';
@@ -24,7 +24,17 @@ interface Props<Value> {
 /** A row of choices, one of them active. It scrolls out to the screen's edges. */
 export function Chips<Value>({ label, chips, chosen, onChoose }: Props<Value>): ReactElement {
   const styles = useStyles();
-  const { isCramped } = useTheme();
+  const { isCramped, columnWidth } = useTheme();
+  const strip = useRef<ScrollView>(null);
+
+  /** For a screen that opens on a chip beyond the edge. */
+  function bringIntoSight({ nativeEvent }: LayoutChangeEvent): void {
+    const { x, width } = nativeEvent.layout;
+    strip.current?.scrollTo({
+      x: Math.max(0, x + width + space.md - columnWidth),
+      animated: false,
+    });
+  }
   const wraps = isCramped && chips.length <= FEW;
   const row = (
     <View role="radiogroup" aria-label={label} style={[styles.chips, wraps && styles.wrapped]}>
@@ -36,6 +46,7 @@ export function Chips<Value>({ label, chips, chosen, onChoose }: Props<Value>): 
             testID={chip.testID}
             role="radio"
             aria-checked={isChosen}
+            onLayout={isChosen && index > 0 ? bringIntoSight : undefined}
             onPress={() => onChoose(chip.value)}
             style={[styles.chip, isChosen && styles.chosen]}
           >
@@ -51,6 +62,7 @@ export function Chips<Value>({ label, chips, chosen, onChoose }: Props<Value>): 
     row
   ) : (
     <ScrollView
+      ref={strip}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

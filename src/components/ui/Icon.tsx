@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { icons, type IconName } from '../../theme/icons';
@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** Always decoration: what holds an icon gives it a label or a word. */
-export const Icon = memo(({ name, color = 'text', fill, size = 20 }: Props): ReactElement => {
+export function Icon({ name, color = 'text', fill, size = 20 }: Props): ReactElement {
   const { colors } = useTheme();
   const Glyph = icons[name];
   return (
@@ -24,7 +24,7 @@ export const Icon = memo(({ name, color = 'text', fill, size = 20 }: Props): Rea
       style={styles.icon}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   icon: { flexShrink: 0 },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
@@ -12,13 +12,13 @@ interface Props extends Omit<TappableProps, 'children'> {
   fill?: ColorName;
 }
 
-export const IconButton = memo(
-  ({ icon, label, color, fill, style, ...rest }: Props): ReactElement => (
+export function IconButton({ icon, label, color, fill, style, ...rest }: Props): ReactElement {
+  return (
     <Tappable {...rest} aria-label={label} style={[styles.button, style]}>
       <Icon name={icon} color={color} fill={fill} size={24} />
     </Tappable>
-  ),
-);
+  );
+}
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },

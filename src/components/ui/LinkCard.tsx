@@ -4,12 +4,11 @@ import { layout } from '../../theme/layout';
 import { useTheme } from '../../theme/theme';
 import { TappableCard } from './Card';
 import { Icon } from './Icon';
+import type { TappableProps } from './Tappable';
 
-interface Props {
+interface Props extends Pick<TappableProps, 'onPress' | 'testID' | 'style'> {
   leading?: ReactNode;
   children: ReactNode;
-  onPress(): void;
-  testID?: string;
 }
 
 /** A card that leads somewhere. */
@@ -23,7 +22,7 @@ export function LinkCard({ leading, children, ...rest }: Props): ReactElement {
     );
   }
   return (
-    <TappableCard {...rest} style={layout.row}>
+    <TappableCard {...rest} style={[layout.row, rest.style]}>
       {leading}
       <View style={layout.rowText}>{children}</View>
       <Icon name="forward" color="muted" />

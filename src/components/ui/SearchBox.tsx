@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { useTexts } from '../../i18n/texts';
 import { themedStyles, useTheme } from '../../theme/theme';
@@ -10,13 +10,14 @@ interface Props {
   label: string;
   query: string;
   onChange(query: string): void;
+  onFocus?(): void;
 }
 
-export function SearchBox({ label, query, onChange }: Props): ReactElement {
+export function SearchBox({ label, query, onChange, onFocus }: Props): ReactElement {
   const { t } = useTexts();
   const { colors, isCramped } = useTheme();
   const styles = useStyles();
-  const clear = useCallback(() => onChange(''), [onChange]);
+
   return (
     <View style={styles.box}>
       <Icon name="search" color="muted" />
@@ -27,13 +28,19 @@ export function SearchBox({ label, query, onChange }: Props): ReactElement {
         placeholderTextColor={colors.muted}
         value={query}
         onChangeText={onChange}
+        onFocus={onFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         style={styles.input}
       />
       {query !== '' && (
-        <IconButton icon="close" color="muted" label={t('common.clearSearch')} onPress={clear} />
+        <IconButton
+          icon="close"
+          color="muted"
+          label={t('common.clearSearch')}
+          onPress={() => onChange('')}
+        />
       )}
     </View>
   );

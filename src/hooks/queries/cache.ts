@@ -1,20 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import {
-  keepPreviousData,
-  notifyManager,
-  QueryClient,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import { useCallback } from 'react';
-import type { Database, Statement } from '../../db/database';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, type FetchQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import type { Database, Write } from '../../db/database';
 import { toInstant, type Instant } from '../../domain/time';
+import type { Dependency } from '../../store/queryCache';
+import type { Runtime } from '../../store/runtime';
 import { useCategoryId, useRuntime } from '../runtime';
 import { useSafely } from '../useSafely';
-
-/** What makes a read stale: a new bank, a star or note, or anything at all that the user does. */
-type Subject = 'bank' | 'marks' | 'progress';
 
 interface ReadContext {
   db: Database;
@@ -22,71 +13,41 @@ interface ReadContext {
   now: Instant;
 }
 
-export function createQueryClient(): QueryClient {
-  // A local read is often done within the frame, and the default timer would push it to the next.
-  notifyManager.setScheduler(notify => Promise.resolve().then(notify));
-  return new QueryClient({
-    defaultOptions: {
-      queries: {
-        networkMode: 'always',
-        staleTime: Infinity,
-        retry: false,
-        placeholderData: keepPreviousData,
-      },
-    },
-  });
+export interface Read<Data> {
+  key: string[];
+  /** Besides the bank, on which every read depends. */
+  dependsOn?: Dependency[];
+  run(context: ReadContext): Promise<Data>;
+}
+
+function queryOf<Data>(
+  { key, dependsOn = [], run }: Read<Data>,
+  { db, services }: Runtime,
+  categoryId: string,
+): FetchQueryOptions<Data> {
+  return {
+    queryKey: [...key, categoryId],
+    queryFn: () => run({ db, categoryId, now: toInstant(services.clock.now()) }),
+    meta: { dependsOn: ['bank', ...dependsOn] },
+  };
 }
 
 /** Reads from the database. A covered screen waits, so that it never slows the one on top. */
-export function useRead<Data>(
-  key: [Subject, ...string[]],
-  read: (context: ReadContext) => Promise<Data>,
-): UseQueryResult<Data> {
+export function useRead<Data>(read: Read<Data>, isWanted = true): UseQueryResult<Data> {
+  const isFocused = useIsFocused();
+  const query = queryOf(read, useRuntime(), useCategoryId());
+  return useQuery({ ...query, subscribed: isFocused && isWanted });
+}
+
+export function prefetch<Data>(runtime: Runtime, read: Read<Data>): Promise<void> {
+  const categoryId = runtime.settings.getState().categoryId ?? '';
+  return runtime.queries.prefetchQuery(queryOf(read, runtime, categoryId));
+}
+
+/** Commits one batch, and gives whether it was stored. */
+export function useWrite(): (writes: (now: Instant) => Write[]) => Promise<boolean> {
   const { db, services } = useRuntime();
-  const categoryId = useCategoryId();
-  const navigation = useNavigation();
-  return useQuery({
-    queryKey: [...key, categoryId],
-    queryFn: () => read({ db, categoryId, now: toInstant(services.clock.now()) }),
-    enabled: () => navigation.isFocused(),
-  });
-}
-
-/** Runs the reads that waited while their screen was covered. */
-export function catchUp(client: QueryClient): void {
-  void client.refetchQueries(
-    { type: 'active', predicate: ({ state }) => state.isInvalidated || state.data === undefined },
-    { cancelRefetch: false },
-  );
-}
-
-export async function refresh(client: QueryClient, ...subjects: Subject[]): Promise<void> {
-  await Promise.all(
-    subjects.map(subject => {
-      const queryKey = [subject];
-      // Dropped rather than kept, so that a screen never opens on figures that are out of date.
-      client.removeQueries({ queryKey, predicate: query => query.getObserversCount() === 0 });
-      void client.cancelQueries({ queryKey, fetchStatus: 'fetching' });
-      return client.invalidateQueries({ queryKey });
-    }),
-  );
-}
-
-type Write = (statements: (now: Instant) => Statement[]) => Promise<boolean>;
-
-/** Stores a change, then refreshes what shows it. Gives whether the change was stored. */
-export function useWrite(alsoRefresh?: Subject): Write {
-  const { db, services, overlay } = useRuntime();
-  const client = useQueryClient();
   const safely = useSafely();
-  return useCallback<Write>(
-    statements =>
-      safely(async () => {
-        await db.exclusively(() => db.batch(statements(toInstant(services.clock.now()))));
-        // A row that goes lets the next one slide under the finger.
-        overlay.shield();
-        await refresh(client, 'progress', ...(alsoRefresh ? [alsoRefresh] : []));
-      }),
-    [db, services, overlay, client, safely, alsoRefresh],
-  );
+  return writes =>
+    safely(() => db.exclusively(() => db.batch(writes(toInstant(services.clock.now())))));
 }

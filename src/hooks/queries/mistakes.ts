@@ -1,52 +1,54 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useEffect, useState } from 'react';
+import { useState } from 'react';
 import { readTopics } from '../../db/bank';
 import { readReferences } from '../../db/lawReferences';
 import { readMistakes, removeMistake, resetMistakes, restoreMistake } from '../../db/mistakes';
 import type { Mistake, MistakeBook } from '../../domain/progress/mistakes';
-import { useStack } from '../routes';
 import { useRead, useWrite } from './cache';
 
-const NONE: Mistake[] = [];
-
 interface Removals {
-  /** The mistakes that Undo can still bring back, as they were. */
-  removed: Mistake[];
+  /** The latest removal that Undo can still bring back, as it was. */
+  undoable: Mistake | undefined;
   remove(mistake: Mistake): void;
   undo(mistake: Mistake): void;
 }
 
 export function useMistakeBook(): UseQueryResult<MistakeBook> {
-  return useRead(['progress', 'mistakes'], async ({ db, categoryId }) => {
-    const [mistakes, topics, references] = await Promise.all([
-      readMistakes(db, categoryId),
-      readTopics(db, categoryId),
-      readReferences(db),
-    ]);
-    return { mistakes, topics, references };
+  return useRead({
+    key: ['mistakes'],
+    dependsOn: ['progress'],
+    async run({ db, categoryId }) {
+      const [mistakes, topics, references] = await Promise.all([
+        readMistakes(db, categoryId),
+        readTopics(db, categoryId),
+        readReferences(db),
+      ]);
+      return { mistakes, topics, references };
+    },
   });
 }
 
-/** Removals that can be undone until the user leaves the screen. */
-export function useRemovals(): Removals {
-  const [removed, setRemoved] = useState(NONE);
-  const write = useWrite();
-  const stack = useStack();
-  useEffect(() => stack.addListener('blur', () => setRemoved(NONE)), [stack]);
-
-  const remove = useCallback(
-    (mistake: Mistake) => {
-      // Noted first, so that the row never leaves the list between the write and its Undo.
-      setRemoved(others => [...others.filter(({ id }) => id !== mistake.id), mistake]);
-      return write(() => removeMistake(mistake));
+/** Removals that can be undone, the latest first, for as long as the screen stays open. */
+export function useRemovals(listed: Mistake[]): Removals {
+  const [removed, setRemoved] = useState<Mistake[]>([]);
+  const commit = useWrite();
+  const forget = (all: Mistake[], { id }: Mistake): Mistake[] => all.filter(each => each.id !== id);
+  return {
+    undoable: removed.find(({ id }) => !listed.some(mistake => mistake.id === id)),
+    async remove(mistake) {
+      if (await commit(() => removeMistake(mistake))) {
+        setRemoved(all => [mistake, ...forget(all, mistake)]);
+      }
     },
-    [write],
-  );
-  const undo = useCallback((mistake: Mistake) => write(() => restoreMistake(mistake)), [write]);
-  return { removed, remove, undo };
+    async undo(mistake) {
+      if (await commit(() => restoreMistake(mistake))) {
+        setRemoved(all => forget(all, mistake));
+      }
+    },
+  };
 }
 
 export function useResetMistakes(): () => Promise<boolean> {
-  const write = useWrite();
-  return () => write(resetMistakes);
+  const commit = useWrite();
+  return () => commit(resetMistakes);
 }

@@ -1,29 +1,50 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { readTopics } from '../../db/bank';
 import { readFullQuestion } from '../../db/fullQuestion';
-import { readArchive, readQuestionList } from '../../db/questions';
-import type { FullQuestion, SearchableQuestion, TopicSummary } from '../../domain/bank/question';
-import { useRead } from './cache';
+import { readArchive, readQuestionList, readSearchTexts } from '../../db/questions';
+import type { FullQuestion, ListedQuestion, TopicSummary } from '../../domain/bank/question';
+import type { Runtime } from '../../store/runtime';
+import { prefetch, useRead, type Read } from './cache';
 
 export interface Catalogue {
   topics: TopicSummary[];
-  questions: SearchableQuestion[];
+  questions: ListedQuestion[];
+}
+
+function questionRead(id: string): Read<FullQuestion> {
+  return { key: ['question', id], run: ({ db }) => readFullQuestion(db, id) };
 }
 
 export function useQuestion(id: string): UseQueryResult<FullQuestion> {
-  return useRead(['progress', 'question', id], ({ db }) => readFullQuestion(db, id));
+  return useRead(questionRead(id));
+}
+
+export function prefetchQuestion(runtime: Runtime, id: string): Promise<void> {
+  return prefetch(runtime, questionRead(id));
 }
 
 export function useCatalogue(): UseQueryResult<Catalogue> {
-  return useRead(['bank', 'catalogue'], async ({ db, categoryId }) => {
-    const [topics, questions] = await Promise.all([
-      readTopics(db, categoryId),
-      readQuestionList(db, categoryId),
-    ]);
-    return { topics, questions };
+  return useRead({
+    key: ['catalogue'],
+    async run({ db, categoryId }) {
+      const [topics, questions] = await Promise.all([
+        readTopics(db, categoryId),
+        readQuestionList(db, categoryId),
+      ]);
+      return { topics, questions };
+    },
   });
 }
 
-export function useArchive(): UseQueryResult<SearchableQuestion[]> {
-  return useRead(['progress', 'archive'], ({ db, categoryId }) => readArchive(db, categoryId));
+/** They are most of the bank's text, so they are read only once the user turns to the search. */
+export function useSearchTexts(isWanted: boolean): UseQueryResult<Map<string, string>> {
+  return useRead({ key: ['searchTexts'], run: ({ db }) => readSearchTexts(db) }, isWanted);
+}
+
+export function useArchive(): UseQueryResult<ListedQuestion[]> {
+  return useRead({
+    key: ['archive'],
+    dependsOn: ['marks', 'progress'],
+    run: ({ db, categoryId }) => readArchive(db, categoryId),
+  });
 }

@@ -1,8 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Scroll } from '../../components/layout/Scroll';
-import { Sheet } from '../../components/overlay/Sheet';
-import { CategoryList } from '../../components/study/CategoryList';
 import { TappableCard } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
@@ -22,21 +19,12 @@ export function CategoryBar(): ReactElement {
   const category = useCategory();
   const stack = useStack();
 
-  const openSwitcher = (): void =>
-    overlay.present(
-      <Sheet title={t('category.title')}>
-        <Scroll>
-          <CategoryList onChosen={overlay.close} />
-        </Scroll>
-      </Sheet>,
-    );
-
   return (
     <View style={[styles.bar, isCramped && styles.stacked]}>
       <TappableCard
         testID="switch-category"
         accessibilityHint={t('category.change')}
-        onPress={openSwitcher}
+        onPress={() => overlay.present({ kind: 'category' })}
         style={[layout.row, styles.switcher, isCramped && styles.wide]}
       >
         {!isCramped && <Icon name="target" size={28} />}

@@ -2,25 +2,29 @@ import type { ReactElement } from 'react';
 import { Frame } from '../../components/layout/Frame';
 import { Loaded } from '../../components/layout/Loaded';
 import { Scroll } from '../../components/layout/Scroll';
-import { useHomeSummary } from '../../hooks/queries/home';
+import { sumOf } from '../../domain/lists';
+import { useOverview } from '../../hooks/queries/overview';
 import { CategoryBar } from './CategoryBar';
-import { NextStep } from './NextStep';
-import { RecheckCard } from './RecheckCard';
+import { StepBanner } from './StepBanner';
 import { Tiles } from './Tiles';
 
 export function HomeScreen(): ReactElement {
   return (
     <Frame>
-      <Loaded query={useHomeSummary()}>
-        {summary => (
-          <Scroll>
-            <CategoryBar />
-            <NextStep summary={summary} />
-            <Tiles counts={summary} />
-            {summary.rechecks > 0 && <RecheckCard count={summary.rechecks} />}
-          </Scroll>
-        )}
-      </Loaded>
+      <Scroll>
+        <CategoryBar />
+        <Loaded query={useOverview()}>
+          {overview => (
+            <>
+              <StepBanner overview={overview} />
+              <Tiles
+                mistakes={sumOf(overview.stages, 'mistakes')}
+                favourites={overview.favourites}
+              />
+            </>
+          )}
+        </Loaded>
+      </Scroll>
     </Frame>
   );
 }

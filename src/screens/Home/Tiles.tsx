@@ -62,7 +62,14 @@ const TILES = [
 
 type TileId = (typeof TILES)[number]['id'];
 
-export function Tiles({ counts }: { counts: Partial<Record<TileId, number>> }): ReactElement {
+export function Tiles({
+  mistakes,
+  favourites,
+}: {
+  mistakes: number;
+  favourites: number;
+}): ReactElement {
+  const counts: Partial<Record<TileId, number>> = { mistakes, favourites };
   const { t } = useTexts();
   const stack = useStack();
   return (

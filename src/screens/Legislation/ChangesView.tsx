@@ -1,26 +1,28 @@
 import type { ReactElement } from 'react';
 import { LawDate } from '../../components/law/LawDate';
-import { ThenAndNow, Version } from '../../components/law/ThenAndNow';
+import { ThenAndNow } from '../../components/law/ThenAndNow';
 import { Loaded } from '../../components/layout/Loaded';
 import { Scroll } from '../../components/layout/Scroll';
+import { Aside } from '../../components/ui/Aside';
 import { Button } from '../../components/ui/Button';
 import { TappableCard } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Heading } from '../../components/ui/Heading';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
-import { rightTextOf } from '../../domain/bank/question';
 import type { Question } from '../../domain/bank/schema';
+import { rightTextOf } from '../../domain/bank/wording';
 import { changesNewestFirst, cite, referenceTo, type ProvisionInDoc } from '../../domain/law/law';
 import { trainingOver } from '../../domain/quiz/quizRequest';
 import { useOvertakenQuestions } from '../../hooks/queries/law';
 import { useStack } from '../../hooks/routes';
+import { useOpenQuestion } from '../../hooks/useOpenQuestion';
 import { useStartQuiz } from '../../hooks/useStartQuiz';
 import { useTexts } from '../../i18n/texts';
 
 function ChangedAnswers({ questions }: { questions: Question[] }): ReactElement {
   const { t } = useTexts();
-  const stack = useStack();
+  const open = useOpenQuestion(questions);
   const startQuiz = useStartQuiz();
   return (
     <>
@@ -35,13 +37,13 @@ function ChangedAnswers({ questions }: { questions: Question[] }): ReactElement 
         <TappableCard
           key={question.id}
           testID={`overtaken-${question.id}`}
-          onPress={() => stack.navigate('QuestionDetail', { questionId: question.id })}
+          onPress={() => open(question.id)}
         >
           <Text variant="label">{question.text}</Text>
-          <Version label={t('law.todaysAnswer')} isCurrent>
+          <Aside label={t('law.todaysAnswer')} isRight>
             {rightTextOf(question)}
-          </Version>
-          <Version label={t('law.oldTicket')}>{question.formerAnswer ?? ''}</Version>
+          </Aside>
+          <Aside label={t('law.oldTicket')}>{question.formerAnswer ?? ''}</Aside>
         </TappableCard>
       ))}
     </>

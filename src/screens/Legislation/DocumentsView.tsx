@@ -30,7 +30,7 @@ export function DocumentsView({ docs, mustRead, onOpenMustRead }: Props): ReactE
       {mistakes => (
         <List
           items={docs}
-          firstRows={3}
+
           header={header}
           renderItem={doc => <DocumentCard doc={doc} mistakes={mistakes.get(doc.id)} />}
         />

@@ -1,39 +1,124 @@
-import { useMemo, type ReactElement } from 'react';
-import { ProvisionList } from '../../components/law/ProvisionList';
+import type { ReactElement } from 'react';
+import { List } from '../../components/layout/List';
 import { EmptyState } from '../../components/ui/EmptyState';
-import type { LawLibrary } from '../../domain/law/law';
+import { LinkCard } from '../../components/ui/LinkCard';
+import { Notice } from '../../components/ui/Notice';
+import { Text } from '../../components/ui/Text';
+import { cite, referenceTo, type LawLibrary } from '../../domain/law/law';
+import { excerptOf } from '../../domain/search/highlight';
+import type { LawEntry } from '../../domain/search/lawEntries';
+import type { LawSearch } from '../../domain/search/lawSearch';
+import type { QueryWord } from '../../domain/search/query';
+import { useStack } from '../../hooks/routes';
 import { useTexts } from '../../i18n/texts';
 import { DocumentCard } from './DocumentCard';
+import { Highlighted } from './Highlighted';
+import { TermCard } from './TermCard';
+
+interface FoundProps {
+  testID: string;
+  caption: string;
+  title: string;
+  text: string;
+  keywords?: string[];
+  words: QueryWord[];
+  onPress(): void;
+}
+
+function Found({ testID, caption, words, onPress, ...texts }: FoundProps): ReactElement {
+  const excerpt = excerptOf(texts, words);
+  return (
+    <LinkCard testID={testID} onPress={onPress}>
+      <Text variant="caption" color="muted">
+        {caption}
+      </Text>
+      <Highlighted variant="label" words={words}>
+        {texts.title}
+      </Highlighted>
+      {excerpt !== '' && (
+        <Highlighted variant="caption" color="muted" words={words}>
+          {excerpt}
+        </Highlighted>
+      )}
+    </LinkCard>
+  );
+}
+
+function Finding({
+  entry,
+  library,
+  words,
+}: {
+  entry: LawEntry;
+  library: LawLibrary;
+  words: QueryWord[];
+}): ReactElement {
+  const { t } = useTexts();
+  const stack = useStack();
+  const { id, item } = entry;
+  switch (item.kind) {
+    case 'provision': {
+      const { provision } = item;
+      return (
+        <Found
+          testID={id}
+          caption={cite(referenceTo(provision))}
+          title={provision.title}
+          text={provision.summary}
+          keywords={provision.keywords}
+          words={words}
+          onPress={() => stack.navigate('Provision', { provisionId: provision.id })}
+        />
+      );
+    }
+    case 'guide':
+      return (
+        <Found
+          testID={id}
+          caption={t('guide.title')}
+          title={item.section.title}
+          text={item.section.text}
+          words={words}
+          onPress={() => stack.navigate('Guide', { section: item.index })}
+        />
+      );
+    case 'document':
+      return <DocumentCard doc={item.doc} />;
+    case 'term':
+      return <TermCard term={item.term} library={library} words={words} />;
+  }
+}
 
 interface Props {
-  search(query: string): LawLibrary;
+  library: LawLibrary;
+  search: LawSearch;
   query: string;
   onClear(): void;
 }
 
-export function SearchView({ search, query, onClear }: Props): ReactElement {
+export function SearchView({ library, search, query, onClear }: Props): ReactElement {
   const { t } = useTexts();
-  const { docs, provisions } = useMemo(() => search(query), [search, query]);
-  const nothingFound = (
-    <EmptyState
-      icon="noResults"
-      title={t('common.nothingFound')}
-      message={t('law.noMatch')}
-      action={{ label: t('law.showAll'), onPress: onClear }}
-    />
-  );
+  const { entries, nearest, words } = search(query);
   return (
-    <ProvisionList
+    <List
       search={query}
-      provisions={provisions}
-      footer={
+      items={[...entries, ...nearest]}
+      renderItem={entry => (
         <>
-          {docs.map(doc => (
-            <DocumentCard key={doc.id} doc={doc} />
-          ))}
+          {entry === nearest[0] && (
+            <Notice icon="info">{t(entries.length > 0 ? 'law.alsoNear' : 'law.nearest')}</Notice>
+          )}
+          <Finding entry={entry} library={library} words={words} />
         </>
+      )}
+      empty={
+        <EmptyState
+          icon="noResults"
+          title={t('common.nothingFound')}
+          message={t('law.noMatch')}
+          action={{ label: t('law.showAll'), onPress: onClear }}
+        />
       }
-      empty={docs.length === 0 ? nothingFound : undefined}
     />
   );
 }

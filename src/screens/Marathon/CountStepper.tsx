@@ -1,81 +1,59 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
-import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
+import { clampMarathonCount } from '../../domain/quiz/marathon';
 import { useTexts } from '../../i18n/texts';
-import { layout } from '../../theme/layout';
-import { themedStyles } from '../../theme/theme';
-import { radius, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 
 const LEAP = 10;
 
 interface Props {
   count: number;
-  /** May be given any number: the owner of the count clamps it. */
+  pool: number;
   onChange(count: number): void;
 }
 
-export function CountStepper({ count, onChange }: Props): ReactElement {
+export function CountStepper({ count, pool, onChange }: Props): ReactElement {
   const { t } = useTexts();
-  const styles = useStyles();
-  const disabled = count === 0;
-  const step = {
-    disabled,
-    color: disabled ? 'outline' : 'text',
 
-    style: styles.step,
-  } as const;
-  const shortcuts = [
-    { id: 'count-less-10', label: `−${LEAP}`, target: count - LEAP },
-    { id: 'count-more-10', label: `+${LEAP}`, target: count + LEAP },
-    { id: 'count-max', label: t('marathon.everything'), target: Infinity },
-  ];
+  function renderStep(id: string, label: string, wanted: number, name?: string): ReactElement {
+    const target = clampMarathonCount(wanted, pool);
+    return (
+      <Button
+        testID={`count-${id}`}
+        kind="secondary"
+        isSmall
+        label={label}
+        aria-label={name}
+        // At its limit a step must not move a wish that the pool hides.
+        onPress={() => target !== count && onChange(target)}
+        style={styles.step}
+      />
+    );
+  }
+
   return (
-    <>
-      <View style={layout.spread}>
-        <Text variant="label" style={layout.shrink}>
-          {t('marathon.count')}
+    <View role="group" aria-label={t('marathon.count')} style={styles.row}>
+      {renderStep('less-10', `−${LEAP}`, count - LEAP)}
+      {renderStep('less', '−', count - 1, t('marathon.fewer'))}
+      <View accessible style={styles.count}>
+        <Text testID="count" variant="header">
+          {count}
         </Text>
-        <View style={layout.tightRow}>
-          <IconButton
-            testID="count-less"
-            icon="minus"
-            label={t('marathon.fewer')}
-            onPress={() => onChange(count - 1)}
-            {...step}
-          />
-          <Text testID="count" variant="heading" style={styles.count}>
-            {count}
-          </Text>
-          <IconButton
-            testID="count-more"
-            icon="plus"
-            label={t('marathon.more')}
-            onPress={() => onChange(count + 1)}
-            {...step}
-          />
-        </View>
+        <Text variant="caption" color="muted">
+          {t('marathon.ofPool', { pool })}
+        </Text>
       </View>
-      <View style={layout.tightRow}>
-        {shortcuts.map(({ id, label, target }) => (
-          <Button
-            key={id}
-            testID={id}
-            kind="secondary"
-            isSmall
-            label={label}
-            disabled={disabled}
-            onPress={() => onChange(target)}
-            style={layout.grow}
-          />
-        ))}
-      </View>
-    </>
+      {renderStep('more', '+', count + 1, t('marathon.more'))}
+      {renderStep('more-10', `+${LEAP}`, count + LEAP)}
+      {renderStep('max', t('marathon.everything'), pool)}
+    </View>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  step: { borderRadius: radius.md, borderWidth: 1, borderColor: colors.line },
-  count: { minWidth: space.xxl, textAlign: 'center' },
-}));
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  step: { flexGrow: 1, paddingHorizontal: space.xs },
+  count: { flexGrow: 1, alignItems: 'center' },
+});

@@ -2,14 +2,17 @@ import { useState, type ReactElement } from 'react';
 import { Loaded } from '../../components/layout/Loaded';
 import { Screen } from '../../components/layout/Screen';
 import { Scroll } from '../../components/layout/Scroll';
+import { ModeHint } from '../../components/study/ModeHint';
+import { ResumeBar } from '../../components/study/ResumeBar';
 import { StartFooter } from '../../components/study/StartFooter';
 import { TopicPicker } from '../../components/study/TopicPicker';
 import { Card } from '../../components/ui/Card';
 import { countQuestions, type TopicSummary } from '../../domain/bank/question';
-import { clampMarathonCount } from '../../domain/quiz/quizRequest';
+import { clampMarathonCount } from '../../domain/quiz/marathon';
 import { useTopics } from '../../hooks/queries/topics';
 import { useStartQuiz } from '../../hooks/useStartQuiz';
 import { useTexts } from '../../i18n/texts';
+import { useTheme } from '../../theme/theme';
 import { CountStepper } from './CountStepper';
 import { Toggle } from './Toggle';
 
@@ -23,19 +26,26 @@ export function MarathonScreen(): ReactElement {
   const [shuffle, setShuffle] = useState(true);
   const pool = countQuestions(chosen);
   const count = clampMarathonCount(wanted, pool);
+  const { isCramped } = useTheme();
+  const settings = pool > 0 && (
+    <Card>
+      <CountStepper count={count} pool={pool} onChange={setWanted} />
+      <Toggle label={t('marathon.shuffle')} isOn={shuffle} onChange={setShuffle} />
+    </Card>
+  );
   return (
     <Screen title={t('modes.marathon')}>
+      <ResumeBar mode="marathon" />
       <Loaded query={useTopics()}>
         {topics => (
           <>
             <Scroll>
-              <Card>
-                <CountStepper count={count} onChange={setWanted} />
-                <Toggle label={t('marathon.shuffle')} isOn={shuffle} onChange={setShuffle} />
-              </Card>
+              <ModeHint mode="marathon" />
               <TopicPicker topics={topics} chosen={chosen} onChange={setChosen} />
+              {isCramped && settings}
             </Scroll>
             <StartFooter
+              settings={!isCramped && settings}
               count={count}
               onStart={() =>
                 startQuiz({

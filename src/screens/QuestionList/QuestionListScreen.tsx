@@ -1,37 +1,43 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Toolbar } from '../../components/layout/Bar';
-import { Loaded } from '../../components/layout/Loaded';
+import { Loaded, ReadFailure } from '../../components/layout/Loaded';
 import { Screen } from '../../components/layout/Screen';
 import { QuestionList } from '../../components/question/QuestionList';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SearchBox } from '../../components/ui/SearchBox';
-import { Text } from '../../components/ui/Text';
-import { findQuestions } from '../../domain/search/questionSearch';
-import { useArchive, useCatalogue, type Catalogue } from '../../hooks/queries/questions';
+import {
+  useArchive,
+  useCatalogue,
+  useSearchTexts,
+  type Catalogue,
+} from '../../hooks/queries/questions';
 import { useTexts } from '../../i18n/texts';
-import { TopicFilter, type Filter } from './TopicFilter';
+import { space } from '../../theme/tokens';
+import { Filters, NO_FILTER } from './Filters';
+import { ListActions } from './ListActions';
+import { useFound } from './useFound';
 
 function Browser({ topics, questions }: Catalogue): ReactElement {
   const { t } = useTexts();
   const archive = useArchive().data;
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<Filter>('all');
-
-  const found = useMemo(() => {
-    const topic = topics.find(({ id }) => filter === `topic-${id}`);
-    const pool = filter === 'archived' ? (archive ?? []) : questions;
-    return findQuestions(topic ? pool.filter(({ topicId }) => topicId === topic.id) : pool, query);
-  }, [topics, questions, archive, filter, query]);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [showsAnswers, setShowsAnswers] = useState(false);
+  const [isSearching, setSearching] = useState(false);
+  const texts = useSearchTexts(isSearching || query !== '');
+  const isArchive = filter.topic === 'archived';
+  const found = useFound(isArchive ? (archive ?? []) : questions, filter, query, texts.data);
 
   const hasArchive = Boolean(archive?.length);
-  // The topic goes first, since the words may well be found in another.
+  // The filter goes first, since the words may well be found outside it.
   const clear = {
     testID: 'clear-filter',
     label: t('questions.clearFilter'),
-    onPress: () => (filter === 'all' ? setQuery('') : setFilter('all')),
+    onPress: () => (filter.topic === 'all' && !filter.state ? setQuery('') : setFilter(NO_FILTER)),
   };
   const empty =
-    filter === 'archived' && !hasArchive ? (
+    isArchive && !hasArchive ? (
       <EmptyState
         icon="archive"
         title={t('common.nothingYet')}
@@ -50,13 +56,40 @@ function Browser({ topics, questions }: Catalogue): ReactElement {
   return (
     <>
       <Toolbar>
-        <SearchBox label={t('questions.search')} query={query} onChange={setQuery} />
-        <TopicFilter topics={topics} hasArchive={hasArchive} filter={filter} onChange={setFilter} />
-        <Text testID="found" aria-live="polite" variant="caption" color="muted">
-          {t('common.questions', { count: found.length })}
-        </Text>
+        <SearchBox
+          label={t('questions.search')}
+          query={query}
+          onChange={setQuery}
+          onFocus={() => setSearching(true)}
+        />
       </Toolbar>
-      <QuestionList search={`${filter} ${query}`} questions={found} empty={empty} />
+      {texts.isError ? (
+        <ReadFailure query={texts} />
+      ) : (
+        <QuestionList
+          search={query}
+          questions={found}
+          showsAnswers={showsAnswers}
+          isKeptByStars={isArchive}
+          header={
+            <View style={styles.header}>
+              <Filters
+                topics={topics}
+                hasArchive={hasArchive}
+                filter={filter}
+                onChange={setFilter}
+              />
+              <ListActions
+                found={found}
+                canStudy={!isArchive}
+                showsAnswers={showsAnswers}
+                onShowAnswers={setShowsAnswers}
+              />
+            </View>
+          }
+          empty={empty}
+        />
+      )}
     </>
   );
 }
@@ -72,3 +105,7 @@ export function QuestionListScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: space.sm },
+});

@@ -12,8 +12,8 @@ const URGENT_SECONDS = 60;
 
 export function Countdown({ limitMs }: { limitMs: number }): ReactElement {
   const { t } = useTexts();
-  const secondsLeft = useStore(useRuntime().quiz, ({ stopwatch }) =>
-    Math.max(0, Math.ceil((limitMs - stopwatch.elapsedMs) / 1000)),
+  const secondsLeft = useStore(useRuntime().stopwatch, ({ elapsedMs }) =>
+    Math.max(0, Math.ceil((limitMs - elapsedMs) / 1000)),
   );
   const time = useDuration(secondsLeft);
   const color = secondsLeft <= URGENT_SECONDS ? 'danger' : 'text';

@@ -1,21 +1,20 @@
-import { memo, type ReactElement } from 'react';
-import { useStore } from 'zustand';
+import type { ReactElement } from 'react';
 import { Icon } from '../../components/ui/Icon';
 import { Tappable } from '../../components/ui/Tappable';
 import { Text } from '../../components/ui/Text';
 import { answerAt, type Attempt } from '../../domain/quiz/attempt';
 import { isStudyMode } from '../../domain/quiz/quizRequest';
-import { useRuntime } from '../../hooks/runtime';
 import { useTexts } from '../../i18n/texts';
 import { themedStyles } from '../../theme/theme';
 import { radius } from '../../theme/tokens';
+import { useAttempt } from './useAttempt';
 
 export const CELL_GAP = 6;
 
 type CellState = 'blank' | 'answered' | 'right' | 'wrong';
 
-function stateAt(attempt: Attempt | undefined, position: number): CellState {
-  const answer = attempt && answerAt(attempt, position);
+function stateAt(attempt: Attempt, position: number): CellState {
+  const answer = answerAt(attempt, position);
   if (!answer) {
     return 'blank';
   }
@@ -32,12 +31,13 @@ interface Props {
 }
 
 /** Each cell watches the quiz by itself, so that an answer redraws two cells and not the strip. */
-export const MapCell = memo(({ position, width, onPress }: Props): ReactElement => {
+export function MapCell({ position, width, onPress }: Props): ReactElement {
   const { t } = useTexts();
-  const { quiz } = useRuntime();
   const styles = useStyles();
-  const state = useStore(quiz, ({ sitting }) => stateAt(sitting?.attempt, position));
-  const isCurrent = useStore(quiz, ({ sitting }) => sitting?.attempt.position === position);
+  const { state, isCurrent } = useAttempt(attempt => ({
+    state: stateAt(attempt, position),
+    isCurrent: attempt.position === position,
+  }));
   const number = position + 1;
   return (
     <Tappable
@@ -56,7 +56,7 @@ export const MapCell = memo(({ position, width, onPress }: Props): ReactElement 
       )}
     </Tappable>
   );
-});
+}
 
 const useStyles = themedStyles(({ colors }) => ({
   cell: {

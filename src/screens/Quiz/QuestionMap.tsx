@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useRuntime } from '../../hooks/runtime';
 import { useSafely } from '../../hooks/useSafely';
@@ -7,45 +7,42 @@ import { useTheme } from '../../theme/theme';
 import { size, space } from '../../theme/tokens';
 import { afterFrame } from '../../utils/afterFrame';
 import { CELL_GAP, MapCell } from './MapCell';
-import { useSitting } from './useSitting';
+import { useAttempt } from './useAttempt';
 
 const DIGIT_WIDTH = 10;
 
 /** The strip of question numbers. It follows the current question. */
-export const QuestionMap = memo((): ReactElement => {
+export function QuestionMap(): ReactElement {
   const { t } = useTexts();
   const { quiz } = useRuntime();
   const { fontScale, columnWidth } = useTheme();
-  const total = useSitting(({ attempt }) => attempt.total);
+  const total = useAttempt(attempt => attempt.total);
   const safely = useSafely();
   const list = useRef<FlatList<number>>(null);
-  const positions = useMemo(() => Array.from({ length: total }, (_, index) => index), [total]);
+  const positions = Array.from({ length: total }, (_, index) => index);
 
   const digitsWidth = String(total).length * DIGIT_WIDTH * fontScale;
   const width = Math.max(size.touch, digitsWidth + space.sm);
   const step = width + CELL_GAP;
   const visible = Math.floor((columnWidth - space.md) / step);
-  const follow = useCallback(() => {
-    const position = quiz.getState().sitting?.attempt.position ?? 0;
+  function follow(): void {
+    const position = quiz.getState().attempt?.position ?? 0;
     const firstCell = Math.max(0, position - Math.floor(visible / 2));
     list.current?.scrollToOffset({ offset: firstCell * step, animated: false });
-  }, [quiz, visible, step]);
+  }
 
+  const followLater = useEffectEvent(() => afterFrame(follow));
   useEffect(
     () =>
-      quiz.subscribe(({ sitting }, previous) => {
-        if (sitting?.attempt.position !== previous.sitting?.attempt.position) {
-          afterFrame(follow);
+      quiz.subscribe(({ attempt }, previous) => {
+        if (attempt?.position !== previous.attempt?.position) {
+          followLater();
         }
       }),
-    [quiz, follow],
+    [quiz],
   );
 
-  const goTo = useCallback((position: number) => safely(() => quiz.goTo(position)), [safely, quiz]);
-  const renderCell = useCallback(
-    ({ item }: { item: number }) => <MapCell position={item} width={width} onPress={goTo} />,
-    [width, goTo],
-  );
+  const goTo = (position: number): Promise<boolean> => safely(() => quiz.goTo(position));
 
   return (
     <FlatList
@@ -55,7 +52,7 @@ export const QuestionMap = memo((): ReactElement => {
       aria-label={t('quiz.map')}
       data={positions}
       keyExtractor={String}
-      renderItem={renderCell}
+      renderItem={({ item }) => <MapCell position={item} width={width} onPress={goTo} />}
       getItemLayout={(_, index) => ({ index, length: step, offset: step * index })}
       onContentSizeChange={follow}
       initialNumToRender={visible + 1}
@@ -65,7 +62,7 @@ export const QuestionMap = memo((): ReactElement => {
       contentContainerStyle={styles.cells}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginBottom: space.gap },

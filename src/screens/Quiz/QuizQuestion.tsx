@@ -1,75 +1,96 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Scroll } from '../../components/layout/Scroll';
 import { Explanation } from '../../components/question/Explanation';
 import { Options } from '../../components/question/Options';
 import { QuestionCard } from '../../components/question/QuestionCard';
-import { rightTextOf } from '../../domain/bank/question';
-import { STREAK_AFTER } from '../../domain/progress/progress';
+import { StreakDots } from '../../components/question/StreakDots';
+import type { FullQuestion } from '../../domain/bank/question';
+import { rightTextOf, wordingOf } from '../../domain/bank/wording';
+import { currentIdOf, toNextBlank, wordingIn, type Attempt } from '../../domain/quiz/attempt';
 import { optionsInAttempt } from '../../domain/quiz/options';
 import { isStudyMode } from '../../domain/quiz/quizRequest';
+import { prefetchProgress, useProgress } from '../../hooks/queries/progress';
+import { prefetchQuestion } from '../../hooks/queries/questions';
 import { useRuntime } from '../../hooks/runtime';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useScrollReset } from '../../hooks/useScrollReset';
+import { useSafely } from '../../hooks/useSafely';
 import { layout } from '../../theme/layout';
 import { afterFrame } from '../../utils/afterFrame';
-import { LawSheet } from './LawSheet';
-import { usePressOrigin } from './usePressOrigin';
-import type { QuizControls } from './useQuizControls';
-import { useSitting } from './useSitting';
+import { useAttempt } from './useAttempt';
+import { useVerdictInSight } from './useVerdictInSight';
 import { Verdict } from './Verdict';
 
-/** How much of the options stays in sight above a long explanation. */
-const CONTEXT_HEIGHT = 96;
-
-export function QuizQuestion({ onPick }: { onPick: QuizControls['pick'] }): ReactElement {
-  const { quiz, overlay } = useRuntime();
-  const { attempt, question } = useSitting(sitting => sitting);
-  const scrolling = useScrollReset<ScrollView>(question.id, scroll =>
-    scroll.scrollTo({ y: 0, animated: false }),
+/** Reads the likely next question while the user thinks, so that a tap waits only for its write. */
+function useReadAhead(attempt: Attempt, isRevealed: boolean): void {
+  const runtime = useRuntime();
+  const nextId = currentIdOf(toNextBlank(attempt));
+  useEffect(
+    () =>
+      afterFrame(() => {
+        void prefetchQuestion(runtime, nextId);
+        if (isRevealed) {
+          void prefetchProgress(runtime, nextId);
+        }
+      }),
+    [runtime, nextId, isRevealed],
   );
-  useAnnouncement(question.text);
-  useEffect(() => afterFrame(quiz.readAhead), [quiz, question]);
+}
 
+function Streak({ questionId }: { questionId: string }): ReactNode {
+  const progress = useProgress(questionId);
+  return progress?.isInMistakes && <StreakDots streak={progress.correctStreak} />;
+}
+
+export function QuizQuestion({ question }: { question: FullQuestion }): ReactElement {
+  const { quiz, overlay } = useRuntime();
+  const safely = useSafely();
+  const attempt = useAttempt(whole => whole);
+  const { id } = question;
+  const wording = wordingIn(attempt, id);
   const isStudy = isStudyMode(attempt.mode);
-  const revealed = isStudy ? attempt.answers.get(question.id) : undefined;
-  const { isInMistakes, correctStreak } = question.progress;
-  const streakBefore = isStudy && isInMistakes ? correctStreak : null;
+  const revealed = isStudy ? attempt.answers.get(id) : undefined;
+  const { scrolling, frameRef, rightRef, verdictRef, isRightHidden, expectVerdict, showVerdict } =
+    useVerdictInSight(id);
+  useAnnouncement(wordingOf(question, wording).text);
+  useReadAhead(attempt, revealed !== undefined);
 
-  const [watchTouches, beganHere] = usePressOrigin(question.id);
   function pick(optionIndex: number): void {
-    if (beganHere()) {
-      onPick(question, optionIndex);
-    }
-  }
-
-  async function showExplanation({ nativeEvent }: LayoutChangeEvent): Promise<void> {
-    const y = nativeEvent.layout.y - CONTEXT_HEIGHT;
-    const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
-    scrolling.ref.current?.scrollTo({ y, animated });
+    expectVerdict();
+    void safely(() => quiz.pick(question, optionIndex));
   }
 
   return (
-    <Scroll {...scrolling}>
-      <QuestionCard
-        question={question}
-        streak={revealed ? STREAK_AFTER[revealed.effect ?? 'none'] : streakBefore}
-      />
-      <View {...(!revealed && watchTouches)}>
+    <View ref={frameRef} collapsable={false} style={layout.fill}>
+      <Scroll {...scrolling}>
+        <QuestionCard
+          question={question}
+          wording={wording}
+          corner={isStudy && <Streak questionId={id} />}
+        />
         <Options
+          questionId={id}
           options={optionsInAttempt(question, attempt)}
+          rightRef={revealed && rightRef}
           onPick={revealed ? undefined : pick}
         />
-      </View>
-      {revealed && (
-        <View key={question.id} onLayout={showExplanation} style={layout.stack}>
-          <Explanation
-            question={question}
-            verdict={<Verdict answer={revealed} rightText={rightTextOf(question)} />}
-            onOpenLaw={law => overlay.present(<LawSheet law={law} />)}
-          />
-        </View>
-      )}
-    </Scroll>
+        {revealed && (
+          <View key={id} ref={verdictRef} onLayout={showVerdict} style={layout.stack}>
+            <Explanation
+              question={question}
+              wording={wording}
+              verdict={
+                <Verdict
+                  answer={revealed}
+                  rightText={rightTextOf(wordingOf(question, wording))}
+                  repeatsRight={isRightHidden}
+                />
+              }
+              onOpenLaw={law => overlay.present({ kind: 'law', law })}
+            />
+          </View>
+        )}
+      </Scroll>
+    </View>
   );
 }

@@ -1,25 +1,32 @@
 import type { ReactElement } from 'react';
+import { Loaded } from '../../components/layout/Loaded';
 import { Screen } from '../../components/layout/Screen';
 import { MarkButtons } from '../../components/question/MarkButtons';
+import { currentIdOf } from '../../domain/quiz/attempt';
+import { useQuestion } from '../../hooks/queries/questions';
 import { useTexts } from '../../i18n/texts';
 import { QuestionMap } from './QuestionMap';
 import { QuizFooter } from './QuizFooter';
 import { QuizQuestion } from './QuizQuestion';
+import { useAttempt } from './useAttempt';
 import { useQuizClock } from './useQuizClock';
-import { useQuizControls } from './useQuizControls';
 import { useQuizExit } from './useQuizExit';
-import { useSitting } from './useSitting';
 
 function Position(): string {
   const { t } = useTexts();
   return t(
     'quiz.title',
-    useSitting(({ attempt }) => ({ part: attempt.position + 1, whole: attempt.total })),
+    useAttempt(({ position, total }) => ({ part: position + 1, whole: total })),
   );
 }
 
 function CurrentMarks(): ReactElement {
-  return <MarkButtons questionId={useSitting(({ question }) => question.id)} />;
+  return <MarkButtons questionId={useAttempt(currentIdOf)} />;
+}
+
+function CurrentQuestion(): ReactElement {
+  const query = useQuestion(useAttempt(currentIdOf));
+  return <Loaded query={query}>{question => <QuizQuestion question={question} />}</Loaded>;
 }
 
 /** By itself, so that the attempt's end does not redraw a quiz that is about to go. */
@@ -29,13 +36,12 @@ function Exit(): null {
 }
 
 export function QuizScreen(): ReactElement {
-  const controls = useQuizControls();
   useQuizClock();
   return (
     <Screen title={<Position />} actions={<CurrentMarks />}>
       <QuestionMap />
-      <QuizQuestion onPick={controls.pick} />
-      <QuizFooter controls={controls} />
+      <CurrentQuestion />
+      <QuizFooter />
       <Exit />
     </Screen>
   );

@@ -1,64 +1,52 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Footer } from '../../components/layout/Bar';
+import { StepButton } from '../../components/study/StepButton';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
+import { nextStepOf } from '../../domain/progress/nextStep';
+import type { Overview } from '../../domain/progress/readiness';
 import { retryRequest } from '../../domain/quiz/attempt';
 import { roundOver } from '../../domain/quiz/quizRequest';
-import { questionsWith, type AttemptResult } from '../../domain/quiz/result';
+import { mistakesLeftBy, type AttemptResult } from '../../domain/quiz/result';
 import { useStack } from '../../hooks/routes';
+import { usePausedAttempt } from '../../hooks/runtime';
 import { useStartQuiz } from '../../hooks/useStartQuiz';
 import { useTexts } from '../../i18n/texts';
 
-export function ResultActions({ result }: { result: AttemptResult }): ReactElement {
+interface Props {
+  result: AttemptResult;
+  overview: Overview;
+}
+
+export function ResultActions({ result, overview }: Props): ReactElement {
   const { t } = useTexts();
   const stack = useStack();
   const startQuiz = useStartQuiz('replace');
-  const { attempt, remainingIds, mistakeCount } = result;
-  const isRound = attempt.mode === 'mistakes';
-  const wrongIds = questionsWith(result, 'wrong')
-    .map(({ id }) => id)
-    .filter(id => remainingIds.includes(id));
-
-  function renderAgain(): ReactNode {
-    if (!isRound) {
-      const kind = wrongIds.length > 0 ? 'secondary' : 'primary';
-      return (
-        <Button
-          testID="retry"
-          kind={kind}
-          label={t('result.retry')}
-          onPress={() => startQuiz(retryRequest(attempt))}
-        />
-      );
-    }
-    if (remainingIds.length > 0) {
-      const label = t('result.nextRound', { left: remainingIds.length });
-      return (
-        <Button
-          testID="next-round"
-          label={label}
-          onPress={() => startQuiz(roundOver(remainingIds))}
-        />
-      );
-    }
-    return (
-      mistakeCount > 0 && (
-        <Button
-          testID="other-mistakes"
-          label={t('result.otherMistakes', { left: mistakeCount })}
-          onPress={() => stack.popTo('Mistakes')}
-        />
-      )
-    );
-  }
+  const step = nextStepOf(overview, usePausedAttempt());
+  const isRound = result.attempt.mode === 'mistakes';
+  const ownIds = mistakesLeftBy(result);
+  // Where the next step is exactly this attempt's mistakes, one button serves for both.
+  const isOwnStep = step.kind === 'mistakes' && step.count === ownIds.length;
 
   return (
     <Footer>
-      {!isRound && wrongIds.length > 0 && (
+      {!isOwnStep && (
+        <StepButton
+          step={step}
+          how="replace"
+          testID={step.kind === 'mistakes' ? 'other-mistakes' : undefined}
+        />
+      )}
+      {ownIds.length > 0 && (
         <Button
-          testID="work-on-mistakes"
-          label={t('result.workOn', { count: wrongIds.length })}
-          onPress={() => startQuiz(roundOver(wrongIds))}
+          testID={isRound ? 'next-round' : 'work-on-mistakes'}
+          kind={isOwnStep ? 'primary' : 'secondary'}
+          label={
+            isRound
+              ? t('result.nextRound', { left: ownIds.length })
+              : t(isOwnStep ? 'step.mistakes.action' : 'result.workOn', { count: ownIds.length })
+          }
+          onPress={() => startQuiz(roundOver(ownIds))}
         />
       )}
       <ButtonRow>
@@ -68,7 +56,14 @@ export function ResultActions({ result }: { result: AttemptResult }): ReactEleme
           label={t('result.home')}
           onPress={() => stack.popTo('Tabs', { screen: 'Home' })}
         />
-        {renderAgain()}
+        {!isRound && (
+          <Button
+            testID="retry"
+            kind="secondary"
+            label={t('result.retry')}
+            onPress={() => startQuiz(retryRequest(result.attempt))}
+          />
+        )}
       </ButtonRow>
     </Footer>
   );

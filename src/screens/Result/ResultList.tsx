@@ -1,88 +1,83 @@
-import { useMemo, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { LawReferenceButton } from '../../components/law/LawReferenceButton';
 import { List } from '../../components/layout/List';
-import { StreakDots } from '../../components/question/StreakDots';
-import { WrongPick } from '../../components/question/WrongPick';
-import { AllClear } from '../../components/study/AllClear';
-import { Card } from '../../components/ui/Card';
 import { Heading } from '../../components/ui/Heading';
-import { Icon } from '../../components/ui/Icon';
-import { LinkCard } from '../../components/ui/LinkCard';
-import { Text } from '../../components/ui/Text';
+import { LinkRow } from '../../components/ui/LinkRow';
 import { cite, type LawReference } from '../../domain/law/law';
-import { STREAK_AFTER } from '../../domain/progress/progress';
+import type { Readiness } from '../../domain/progress/readiness';
 import {
   lawToReread,
-  outcomesOf,
-  questionsWith,
-  type AnsweredQuestion,
+  sectionsOf,
+  type AskedQuestion,
   type AttemptResult,
   type Outcome,
+  type ResultSection,
 } from '../../domain/quiz/result';
 import { useStack } from '../../hooks/routes';
 import { useOpenLaw } from '../../hooks/useOpenLaw';
 import { useTexts } from '../../i18n/texts';
+import { ReadinessSummary } from './ReadinessSummary';
+import { ResultRow } from './ResultRow';
 import { ScoreCard } from './ScoreCard';
 
-type Item =
+type Item = { id: string } & (
   | { kind: 'heading'; outcome: Outcome }
-  | { kind: 'question'; question: AnsweredQuestion }
-  | { kind: 'law'; law: LawReference };
+  | { kind: 'question'; question: AskedQuestion }
+  | { kind: 'law'; law: LawReference }
+  | { kind: 'showAll' }
+);
 
-function sectionOf(result: AttemptResult, outcome: Outcome): Item[] {
-  const questions = questionsWith(result, outcome);
-  if (questions.length === 0) {
-    return [];
-  }
-  const laws =
-    result.attempt.mode === 'mistakes' && outcome === 'wrong' ? lawToReread(questions) : [];
+function itemsOf({ outcome, questions }: ResultSection, isRound: boolean): Item[] {
+  const laws = isRound && outcome === 'wrong' ? lawToReread(questions) : [];
   return [
-    { kind: 'heading', outcome },
-    ...questions.map((question): Item => ({ kind: 'question', question })),
-    ...laws.map((law): Item => ({ kind: 'law', law })),
+    { id: `heading-${outcome}`, kind: 'heading', outcome },
+    ...questions.map((question): Item => ({
+      id: `question-${question.id}`,
+      kind: 'question',
+      question,
+    })),
+    ...laws.map((law, index): Item => ({ id: `law-${index}`, kind: 'law', law })),
   ];
 }
 
-export function ResultList({ result }: { result: AttemptResult }): ReactElement {
+interface Props {
+  result: AttemptResult;
+  readiness: Readiness;
+}
+
+export function ResultList({ result, readiness }: Props): ReactElement {
   const { t } = useTexts();
   const stack = useStack();
   const openLaw = useOpenLaw();
-  const { attempt, mistakeCount } = result;
+  const { attempt } = result;
   const isRound = attempt.mode === 'mistakes';
-  const items = useMemo(
-    () => outcomesOf(result.attempt).flatMap(outcome => sectionOf(result, outcome)),
-    [result],
-  );
-
-  function renderQuestion({ id, text, answer }: AnsweredQuestion): ReactElement {
-    return (
-      <LinkCard
-        testID={`review-${id}`}
-        leading={
-          isRound ? (
-            <StreakDots streak={STREAK_AFTER[answer.effect ?? 'none'] ?? 0} />
-          ) : (
-            <Icon name="wrong" color="danger" size={24} />
-          )
-        }
-        onPress={() => stack.navigate('Review', { attemptId: attempt.id, questionId: id })}
-      >
-        <Text variant="small">{text}</Text>
-        {!answer.isCorrect && <WrongPick text={answer.chosenText} />}
-      </LinkCard>
-    );
-  }
+  const [isWhole, setWhole] = useState(() => sectionsOf(result, false).length === 0);
+  const sections = sectionsOf(result, isWhole);
+  const hasMore = sections.flatMap(({ questions }) => questions).length < attempt.total;
+  const items = sections.flatMap(section => itemsOf(section, isRound));
 
   function renderItem(item: Item): ReactElement {
     switch (item.kind) {
       case 'heading':
         return (
           <Heading>
-            {isRound ? t(`result.outcomes.${item.outcome}`) : t('result.wrongAnswers')}
+            {t(
+              item.outcome === 'wrong' && !isRound
+                ? 'result.wrongAnswers'
+                : `result.outcomes.${item.outcome}`,
+            )}
           </Heading>
         );
-      case 'question':
-        return renderQuestion(item.question);
+      case 'question': {
+        const review = { attemptId: attempt.id, questionId: item.question.id, isWhole };
+        return (
+          <ResultRow
+            attempt={attempt}
+            question={item.question}
+            onPress={() => stack.navigate('Review', review)}
+          />
+        );
+      }
       case 'law':
         return (
           <LawReferenceButton
@@ -91,18 +86,28 @@ export function ResultList({ result }: { result: AttemptResult }): ReactElement 
             onOpen={openLaw}
           />
         );
+      case 'showAll':
+        return (
+          <LinkRow
+            testID="show-all"
+            icon="questions"
+            label={t('result.showAll', { size: attempt.total })}
+            onPress={() => setWhole(true)}
+          />
+        );
     }
   }
 
-  const header = (
-    <>
-      <ScoreCard result={result} />
-      {isRound && mistakeCount === 0 && (
-        <Card>
-          <AllClear />
-        </Card>
-      )}
-    </>
+  return (
+    <List
+      items={hasMore ? [...items, { id: 'show-all', kind: 'showAll' }] : items}
+      renderItem={renderItem}
+      header={
+        <>
+          <ScoreCard result={result} />
+          <ReadinessSummary readiness={readiness} />
+        </>
+      }
+    />
   );
-  return <List items={items} renderItem={renderItem} header={header} firstRows={4} />;
 }

@@ -1,13 +1,14 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
+import { Text as NativeText } from 'react-native';
 import { Card } from '../../components/ui/Card';
 import { Figures } from '../../components/ui/Figures';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { percent } from '../../domain/progress/statistics';
-import type { Attempt } from '../../domain/quiz/attempt';
+import { blankCount, type Attempt } from '../../domain/quiz/attempt';
 import {
-  outcomesOf,
+  mainOutcomesOf,
   questionsWith,
   type AttemptResult,
   type Outcome,
@@ -18,41 +19,29 @@ import type { ColorName } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { ScoreRing } from './ScoreRing';
 
-const OUTCOME_COLORS: Record<Outcome, ColorName> = {
+const OUTCOME_COLORS: Partial<Record<Outcome, ColorName>> = {
   wrong: 'danger',
-  halfway: 'text',
   cleared: 'success',
   settled: 'success',
 };
 
 function reasonFor({ state, total, correct, maxErrors }: Attempt, t: TFunction): string {
   if (state === 'timedOut') {
-    return t('result.timedOut');
+    return t(total - correct > (maxErrors ?? 0) ? 'result.timedOut' : 'result.notFinished');
   }
   return correct === total
     ? t('result.flawless')
     : t('result.errors', { count: total - correct, allowed: maxErrors ?? 0 });
 }
 
-function Headline({ attempt }: { attempt: Attempt }): ReactElement {
+function ExamHeadline({ attempt }: { attempt: Attempt }): ReactElement {
   const { t } = useTexts();
   const { passed, correct, total } = attempt;
-  if (passed === null) {
-    return (
-      <ScoreRing share={correct / total} color="success">
-        <Text
-          testID="result-headline"
-          role="heading"
-          variant="title"
-        >{`${percent(attempt)}%`}</Text>
-      </ScoreRing>
-    );
-  }
   const color = passed ? 'success' : 'danger';
   return (
     <>
       <ScoreRing share={correct / total} color={color}>
-        <Icon name={passed ? 'check' : 'close'} color={color} size={48} />
+        <Icon name={passed ? 'check' : 'close'} color={color} size={40} />
       </ScoreRing>
       <Text
         testID="result-headline"
@@ -70,31 +59,69 @@ function Headline({ attempt }: { attempt: Attempt }): ReactElement {
   );
 }
 
+/** Blanks lower the score, so practice that was cut short leads with what was answered. */
+function PracticeHeadline({ attempt }: { attempt: Attempt }): ReactElement {
+  const { t } = useTexts();
+  const { correct, total, answers } = attempt;
+  const score = `${percent(attempt)}%`;
+  if (blankCount(attempt) === 0) {
+    return (
+      <ScoreRing share={correct / total} color="success">
+        <Text testID="result-headline" role="heading" variant="heading">
+          {score}
+        </Text>
+      </ScoreRing>
+    );
+  }
+  return (
+    <>
+      <Text testID="result-lead" role="heading" variant="title" style={layout.centredText}>
+        {t('result.correct', { part: correct, whole: answers.size })}
+      </Text>
+      <Text testID="result-left" variant="label" style={layout.centredText}>
+        {t('result.left', { count: blankCount(attempt) })}
+      </Text>
+      <Text variant="caption" color="muted" style={layout.centredText}>
+        {t('result.wholeScore')} <NativeText testID="result-headline">{score}</NativeText>
+      </Text>
+    </>
+  );
+}
+
+function RoundFigures({ result }: { result: AttemptResult }): ReactElement {
+  const { t } = useTexts();
+  const figures = mainOutcomesOf(result.attempt)
+    .map(outcome => ({
+      id: outcome,
+      value: questionsWith(result, outcome).length,
+      label: t(`result.outcomes.${outcome}`),
+      color: OUTCOME_COLORS[outcome],
+    }))
+    .filter(({ id, value }) => id !== 'removed' || value > 0);
+  return <Figures figures={figures.reverse()} />;
+}
+
 export function ScoreCard({ result }: { result: AttemptResult }): ReactElement {
   const { t } = useTexts();
   const { attempt } = result;
-  const answered = [...attempt.answers.values()].filter(
-    answer => answer.chosenIndex !== null,
-  ).length;
-  const duration = useDuration(attempt.elapsedMs / 1000);
+  const { correct, total, answers, passed, mode } = attempt;
+  const answered = [...answers.values()].filter(answer => answer.chosenIndex !== null).length;
   const details = [
-    t('result.correct', { part: attempt.correct, whole: attempt.total }),
-    answered < attempt.total && t('result.answered', { part: answered, whole: attempt.total }),
-    duration,
+    blankCount(attempt) === 0 && t('result.correct', { part: correct, whole: total }),
+    answered < total && t('result.answered', { part: answered, whole: total }),
+    useDuration(attempt.elapsedMs / 1000),
   ];
-  const figures = outcomesOf(attempt).map(outcome => ({
-    id: outcome,
-    value: questionsWith(result, outcome).length,
-    label: t(`result.outcomes.${outcome}`),
-    color: OUTCOME_COLORS[outcome],
-  }));
   return (
     <Card>
-      <Headline attempt={attempt} />
+      {passed === null ? (
+        <PracticeHeadline attempt={attempt} />
+      ) : (
+        <ExamHeadline attempt={attempt} />
+      )}
       <Text testID="result-details" variant="caption" color="muted" style={layout.centredText}>
         {details.filter(Boolean).join(' · ')}
       </Text>
-      {attempt.mode === 'mistakes' && <Figures figures={figures.reverse()} />}
+      {mode === 'mistakes' && <RoundFigures result={result} />}
     </Card>
   );
 }

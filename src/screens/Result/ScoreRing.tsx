@@ -17,7 +17,7 @@ interface Props {
 
 export function ScoreRing({ share, color, children }: Props): ReactElement {
   const { colors, fontScale, isCramped } = useTheme();
-  const side = 108 * (isCramped ? 1.2 : Math.max(1, fontScale));
+  const side = 88 * (isCramped ? 1.3 : Math.max(1, fontScale));
   return (
     <View style={[styles.ring, { width: side, height: side }]}>
       <Svg

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { LinkRow } from '../../components/ui/LinkRow';
 import { useRuntime } from '../../hooks/runtime';
 import { useTexts } from '../../i18n/texts';
-import { SettingRow } from './SettingRow';
 
 interface Props {
   subject: 'statistics' | 'mistakes';
@@ -26,7 +26,7 @@ export function ResetRow({ subject, reset }: Props): ReactElement {
   }
 
   return (
-    <SettingRow
+    <LinkRow
       testID={`reset-${subject}`}
       icon={subject}
       label={t(`settings.${subject}.label`)}

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { LinkRow } from '../../components/ui/LinkRow';
 import { isInstant } from '../../domain/time';
 import { useBank, useRuntime } from '../../hooks/runtime';
 import { useTexts } from '../../i18n/texts';
-import { SettingRow } from './SettingRow';
-import { UpdateDialog } from './UpdateDialog';
 import { useUpdateCheck } from './useUpdateCheck';
 
 export function UpdateRow(): ReactElement {
@@ -16,12 +15,12 @@ export function UpdateRow(): ReactElement {
     isInstant(checkedAt) && t('settings.lastCheck', { date: checkedAt }),
   ];
   return (
-    <SettingRow
+    <LinkRow
       testID="check-updates"
       icon="update"
       label={t('settings.checkUpdates')}
       detail={lines.filter(Boolean).join('\n')}
-      onPress={useUpdateCheck(<UpdateDialog />)}
+      onPress={useUpdateCheck()}
     />
   );
 }

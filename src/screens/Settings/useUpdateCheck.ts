@@ -1,23 +1,18 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
-import { refresh } from '../../hooks/queries/cache';
 import { useRuntime } from '../../hooks/runtime';
+import { useWriteFailure } from '../../hooks/useSafely';
 import { useTexts } from '../../i18n/texts';
 import type { Prompt } from '../../store/overlay';
 import type { UpdateOutcome } from '../../store/update';
 
-function describe(outcome: UpdateOutcome, t: TFunction): Prompt {
+function describe(outcome: Exclude<UpdateOutcome, { kind: 'notSaved' }>, t: TFunction): Prompt {
   const ok = { confirm: t('common.ok') };
   if (outcome.kind !== 'updated') {
     return {
       icon: outcome.kind === 'upToDate' ? 'right' : 'warning',
       title: t('update.title'),
       message: t(`update.outcomes.${outcome.kind}`),
-      choices:
-        outcome.kind === 'notSaved'
-          ? { confirm: t('common.retry'), dismiss: t('common.cancel') }
-          : ok,
+      choices: ok,
     };
   }
   const { bank, added, changed, retired, hasAbandonedAttempt } = outcome.report;
@@ -34,25 +29,30 @@ function describe(outcome: UpdateOutcome, t: TFunction): Prompt {
   };
 }
 
-/** Runs an update behind the given dialog, then tells how it ended. */
-export function useUpdateCheck(progressDialog: ReactNode): () => Promise<void> {
+/** Runs an update behind its dialog, then tells how it ended. */
+export function useUpdateCheck(): () => Promise<void> {
   const { update, overlay } = useRuntime();
-  const client = useQueryClient();
+  const tellOfFailure = useWriteFailure();
   const { t } = useTexts();
 
-  return async function check(): Promise<void> {
-    if (update.getState().step) {
-      return;
-    }
-    overlay.present(progressDialog);
+  /** Gives whether the user wants to try again. */
+  async function check(): Promise<boolean> {
+    overlay.present({ kind: 'update' });
     const outcome = await update.check();
     overlay.close();
-    if (outcome?.kind === 'updated') {
-      void refresh(client, 'bank', 'progress');
+    if (outcome?.kind === 'notSaved') {
+      return tellOfFailure(outcome.cause, t('update.outcomes.notSaved'));
     }
-    const choice = outcome && (await overlay.ask(describe(outcome, t)));
-    if (outcome?.kind === 'notSaved' && choice === 'confirm') {
-      await check();
+    if (outcome) {
+      await overlay.ask(describe(outcome, t));
+    }
+    return false;
+  }
+
+  return async () => {
+    let isWanted = update.getState().step === null;
+    while (isWanted) {
+      isWanted = await check();
     }
   };
 }

@@ -1,13 +1,15 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { Text } from '../../components/ui/Text';
 import {
   movingAverage,
+  passMark,
   percent,
   TREND_SPAN,
   type ExamScore,
 } from '../../domain/progress/statistics';
+import { useBank } from '../../hooks/runtime';
 import { formatDate } from '../../i18n/dates';
 import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
@@ -19,7 +21,11 @@ import { usePercentAxis } from './usePercentAxis';
 /** Any closer, dots run together and the line is mere noise, so a trend is drawn over it. */
 const MIN_DOT_SPACING = 8;
 
-export const ExamChart = memo(({ exams }: { exams: ExamScore[] }): ReactElement => {
+/** Room under the axis, so that a dot at 0% is drawn whole. */
+const DOT_ROOM = 8;
+
+export function ExamChart({ exams }: { exams: ExamScore[] }): ReactElement {
+  const mark = passMark(useBank());
   const { t, language } = useTexts();
   const { colors } = useTheme();
   const axis = usePercentAxis();
@@ -34,6 +40,7 @@ export const ExamChart = memo(({ exams }: { exams: ExamScore[] }): ReactElement 
     <>
       <Text variant="caption" color="muted">
         {t('statistics.examSummary', { latest: scores.at(-1) ?? 0, best: Math.max(...scores) })}
+        {`\n${t('statistics.passLine', { mark })}`}
         {isDense && `\n${t('statistics.trend', { span: TREND_SPAN })}`}
       </Text>
       <ChartFrame
@@ -60,6 +67,15 @@ export const ExamChart = memo(({ exams }: { exams: ExamScore[] }): ReactElement 
           width={axis.width - margin}
           endSpacing={margin}
           xAxisLabelsHeight={0}
+          labelsExtraHeight={DOT_ROOM}
+          showReferenceLine1
+          referenceLine1Position={mark}
+          referenceLine1Config={{
+            color: colors.success,
+            width: axis.width,
+            dashWidth: 4,
+            dashGap: 4,
+          }}
           disableScroll
         />
       </ChartFrame>
@@ -72,4 +88,4 @@ export const ExamChart = memo(({ exams }: { exams: ExamScore[] }): ReactElement 
       </View>
     </>
   );
-});
+}

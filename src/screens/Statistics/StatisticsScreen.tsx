@@ -10,8 +10,9 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Figures } from '../../components/ui/Figures';
 import { Later } from '../../components/ui/Later';
 import { Text } from '../../components/ui/Text';
+import { sumOf } from '../../domain/lists';
 import {
-  answerCount,
+  countPasses,
   passRate,
   RANGES,
   type Range,
@@ -19,6 +20,7 @@ import {
 } from '../../domain/progress/statistics';
 import { useStatistics } from '../../hooks/queries/statistics';
 import { useStack } from '../../hooks/routes';
+import { useCategory } from '../../hooks/runtime';
 import { useTexts } from '../../i18n/texts';
 import { ExamChart } from './ExamChart';
 import { TopicChart } from './TopicChart';
@@ -45,8 +47,15 @@ function Report({ statistics, range }: { statistics: Statistics; range: Range })
   const rate = passRate(statistics);
   const totals = [
     { id: 'attempts', label: t('statistics.attempts'), value: statistics.attemptCount },
-    { id: 'pass-rate', label: t('statistics.passRate'), value: rate === null ? '—' : `${rate}%` },
-    { id: 'answers', label: t('statistics.answers'), value: answerCount(statistics) },
+    {
+      id: 'pass-rate',
+      label: t(rate === null ? 'statistics.noPassRate' : 'statistics.passRate', {
+        part: countPasses(statistics),
+        whole: statistics.exams.length,
+      }),
+      value: rate === null ? '—' : `${rate}%`,
+    },
+    { id: 'answers', label: t('statistics.answers'), value: sumOf(statistics.topics, 'answered') },
   ];
   return (
     <>
@@ -80,6 +89,7 @@ function Report({ statistics, range }: { statistics: Statistics; range: Range })
 
 export function StatisticsScreen(): ReactElement {
   const { t } = useTexts();
+  const category = useCategory();
   const [range, setRange] = useState<Range>('all');
   const chips = RANGES.map(value => ({
     value,
@@ -94,6 +104,9 @@ export function StatisticsScreen(): ReactElement {
       <Loaded query={useStatistics(range)}>
         {statistics => (
           <Scroll>
+            <Text testID="statistics-category" variant="caption" color="muted">
+              {t('statistics.category', { title: category?.title ?? '' })}
+            </Text>
             <Report statistics={statistics} range={range} />
           </Scroll>
         )}

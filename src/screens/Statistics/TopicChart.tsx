@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
+import { Icon } from '../../components/ui/Icon';
+import { Tappable } from '../../components/ui/Tappable';
 import { Text } from '../../components/ui/Text';
 import { percent, type TopicAccuracy } from '../../domain/progress/statistics';
+import { useStartQuiz } from '../../hooks/useStartQuiz';
 import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { useTheme } from '../../theme/theme';
-import { radius, space } from '../../theme/tokens';
+import { radius } from '../../theme/tokens';
 import { ChartFrame } from './ChartFrame';
 import { usePercentAxis } from './usePercentAxis';
 
@@ -16,6 +19,7 @@ const MIN_SLOT = 16;
 export function TopicChart({ topics }: { topics: TopicAccuracy[] }): ReactElement {
   const { t } = useTexts();
   const { colors, isCramped } = useTheme();
+  const startQuiz = useStartQuiz();
   const axis = usePercentAxis();
   const slot = Math.max(MIN_SLOT, axis.width / (topics.length + 0.5));
   return (
@@ -38,11 +42,13 @@ export function TopicChart({ topics }: { topics: TopicAccuracy[] }): ReactElemen
         />
       </ChartFrame>
       {topics.map((topic, index) => (
-        <View
-          accessible
+        <Tappable
+          disabled={!topic.isOffered}
+          accessibilityHint={t('statistics.studyTopic')}
+          onPress={() => startQuiz({ kind: 'stage', topicId: topic.topicId })}
           key={topic.topicId}
           testID={`accuracy-${topic.topicId}`}
-          style={!isCramped && styles.row}
+          style={!isCramped && layout.tightRow}
         >
           <View style={!isCramped && layout.fill}>
             <Text variant="small">{`${index + 1}. ${topic.title}`}</Text>
@@ -53,12 +59,9 @@ export function TopicChart({ topics }: { topics: TopicAccuracy[] }): ReactElemen
             </Text>
           </View>
           <Text variant="strong">{topic.total > 0 ? `${percent(topic)}%` : '—'}</Text>
-        </View>
+          {topic.isOffered && !isCramped && <Icon name="forward" color="muted" />}
+        </Tappable>
       ))}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.gap },
-});

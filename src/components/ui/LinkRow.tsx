@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Icon } from '../../components/ui/Icon';
-import { Label, type LabelProps } from '../../components/ui/Label';
-import { LinkCard } from '../../components/ui/LinkCard';
 import type { IconName } from '../../theme/icons';
+import { Icon } from './Icon';
+import { Label, type LabelProps } from './Label';
+import { LinkCard } from './LinkCard';
 
 interface Props extends LabelProps {
   testID: string;
@@ -10,7 +10,8 @@ interface Props extends LabelProps {
   onPress(): void;
 }
 
-export function SettingRow({ icon, label, detail, ...rest }: Props): ReactElement {
+/** A card that names where it leads, beside an icon. */
+export function LinkRow({ icon, label, detail, ...rest }: Props): ReactElement {
   return (
     <LinkCard {...rest} leading={<Icon name={icon} size={24} />}>
       <Label label={label} detail={detail} />

@@ -1,17 +1,17 @@
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/shallow';
+import { useShallow } from 'zustand/react/shallow';
+import type { Attempt } from '../../domain/quiz/attempt';
 import { useRuntime } from '../../hooks/runtime';
-import type { Sitting } from '../../store/quiz';
 
 /** Each part of the quiz takes only what it shows, so that an answer redraws little. */
-export function useSitting<Part>(select: (sitting: Sitting) => Part): Part {
+export function useAttempt<Part>(select: (attempt: Attempt) => Part): Part {
   return useStore(
     useRuntime().quiz,
-    useShallow(({ sitting }) => {
-      if (!sitting) {
+    useShallow(({ attempt }) => {
+      if (!attempt) {
         throw new Error('The quiz is open without an attempt');
       }
-      return select(sitting);
+      return select(attempt);
     }),
   );
 }
