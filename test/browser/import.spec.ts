@@ -51,12 +51,11 @@ test('a list goes from a Word file through PostgreSQL into an exam, and progress
     await publishBank(database.url, before);
     await publishBank(database.url, after);
     await app.install({ bank: before, api: server.url });
-    await app.tap('tile-topics', `topic-${before.topics[0].id}`, 'start');
-    const mistakes = await app.play('-');
-    await app.tap('back', 'confirm', 'open-settings', 'check-updates');
+    const [mistake] = await app.sitExam('-'.padEnd(before.examQuestionCount, '+'));
+    await app.tap('go-home', 'open-settings', 'check-updates');
     await expect(app.id('dialog')).toContainText(`Updated to version ${after.version}`);
     await app.tap('confirm', 'back', 'tile-mistakes');
-    await app.expectRows('mistake', mistakes);
+    await app.expectRows('mistake', [mistake]);
 
     await app.page.reload();
     await app.tap('tile-exam', 'start');

@@ -1,6 +1,7 @@
 import { Document, type Scalar, type YAMLMap } from 'yaml';
 import type { Question } from '../../src/domain/bank/schema';
-import { rightOf, type Ticket } from './list';
+import { rightTextOf } from '../../src/domain/bank/wording';
+import { type Ticket } from './list';
 import type { MatchedItem } from './matching/matchItems';
 import { optionsAsSource, yamlText } from './yamlText';
 
@@ -23,7 +24,7 @@ function asComment(lines: string[]): string {
 function describe(question: Question, name: string): string[] {
   return [
     `${name}: ${question.text}`,
-    `  right: ${rightOf(question)}`,
+    `  right: ${rightTextOf(question)}`,
     ...(question.formerAnswer ? [`  before the law changed: ${question.formerAnswer}`] : []),
   ];
 }

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Question } from '../../src/domain/bank/schema';
+import type { Wording } from '../../src/domain/bank/schema';
 
 const EXCERPT_LENGTH = 120;
 
@@ -10,8 +10,6 @@ export interface Line {
 }
 
 /** Its `correctIndex` is -1 while it has no key. */
-export type Wording = Pick<Question, 'text' | 'options' | 'correctIndex'>;
-
 export interface Item extends Wording {
   number: string;
   place: string;
@@ -24,10 +22,6 @@ export interface Ticket {
   number: number;
   /** The numbers of its items. */
   items: string[];
-}
-
-export function rightOf({ options, correctIndex }: Wording): string {
-  return options[correctIndex] ?? '';
 }
 
 export function isSameWording(one: Wording, other: Wording): boolean {

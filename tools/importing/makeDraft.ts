@@ -1,6 +1,7 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { ticketPool } from '../../src/domain/bank/consistency';
 import type { Bank } from '../../src/domain/bank/schema';
+import { wordingOf } from '../../src/domain/bank/wording';
 import { compileBank } from '../sources/compileBank';
 import { counted, section } from '../text';
 import { draftText, type FlaggedTicket } from './draftText';
@@ -30,7 +31,7 @@ function describeMatches(items: MatchedItem[], tickets: FlaggedTicket[], bank: B
   const quote = ({ number, text }: MatchedItem): string => `${number}: ${excerpt(text)}`;
   const matched = new Set(items.flatMap(item => item.match ?? []));
   const reworded = items.filter(
-    item => item.match && !isSameWording(item, item.match.examWording ?? item.match),
+    item => item.match && !isSameWording(item, wordingOf(item.match, 'exam')),
   );
   const sameCount = matched.size - reworded.length;
   return [

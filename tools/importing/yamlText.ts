@@ -1,5 +1,5 @@
 import { Scalar, visit, type Document } from 'yaml';
-import type { Wording } from './list';
+import type { Wording } from '../../src/domain/bank/schema';
 
 const LINE_WIDTH = 100;
 /** What fits on a line after the deepest key. */

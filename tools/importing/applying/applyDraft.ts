@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { Bank } from '../../../src/domain/bank/schema';
+import { rightTextOf, wordingOf } from '../../../src/domain/bank/wording';
 import { compileBank } from '../../sources/compileBank';
 import { counted, section } from '../../text';
-import { isSameWording, rightOf } from '../list';
+import { isSameWording } from '../list';
 import { seemsToDisagree, wordingsOfToday } from '../matching/answers';
 import { fieldsOfMatch, fieldsOfNew } from './questionFields';
 import { readDraft, type Draft, type ReadyItem } from './readDraft';
@@ -27,7 +28,7 @@ interface Outcome {
 function applyItem(item: ReadyItem, bank: Bank, edits: SourceEdits): Outcome {
   const { number, match, topic = '', answer } = item;
   const question = bank.questions.find(each =>
-    match ? each.id === match : isSameWording(item, each.examWording ?? each),
+    match ? each.id === match : isSameWording(item, wordingOf(each, 'exam')),
   );
   if (!question) {
     // Random, since a number might be that of a retired question and bring back its progress.
@@ -45,7 +46,7 @@ function applyItem(item: ReadyItem, bank: Bank, edits: SourceEdits): Outcome {
   }
   const isUnexplained = fields.examWording && !answer && !question.formerAnswer;
   return isUnexplained && seemsToDisagree(item, wordingsOfToday(question))
-    ? { ...outcome, note: `«${rightOf(item)}» is taken to mean «${rightOf(question)}»` }
+    ? { ...outcome, note: `«${rightTextOf(item)}» is taken to mean «${rightTextOf(question)}»` }
     : outcome;
 }
 

@@ -1,11 +1,13 @@
 import path from 'node:path';
 import * as z from 'zod';
-import type { Bank } from '../../../src/domain/bank/schema';
+import type { Bank, Wording } from '../../../src/domain/bank/schema';
+import { rightTextOf, wordingOf } from '../../../src/domain/bank/wording';
 import type { Sourced } from '../../sources/source';
 import { SourceFolder } from '../../sources/sourceFolder';
 import { listSource, questionSource, ticketSource } from '../../sources/sourceSchema';
 import { listProblems } from '../../text';
-import { isSameWording, rightOf, type Ticket, type Wording } from '../list';
+import { needFixedOrder } from '../fixedOrder';
+import { isSameWording, type Ticket } from '../list';
 import { contradicts, wordingsOfToday } from '../matching/answers';
 import { tally } from '../tally';
 
@@ -35,6 +37,7 @@ const wordingSchema = z
     text,
     options: options.map(option => option.text),
     correctIndex: options.findIndex(option => option.isRight),
+    fixedOrder: needFixedOrder(options.map(option => option.text)),
   }));
 
 const ticketSchema = z.strictObject({
@@ -82,13 +85,13 @@ function checkAnswer({ value: item, source }: Sourced<ReadyItem>, { questions }:
   if (item.answer === 'changed' && !item.explanation) {
     source.report('a changed answer needs a new explanation');
   }
-  if (!question || item.answer || isSameWording(item, question.examWording ?? question)) {
+  if (!question || item.answer || isSameWording(item, wordingOf(question, 'exam'))) {
     return;
   }
   // Where there is a former answer, the app shows today's beside every verdict.
   if (!question.formerAnswer && contradicts(item, wordingsOfToday(question))) {
     source.report(
-      `it keys «${rightOf(item)}», and we key «${rightOf(question)}»: ` +
+      `it keys «${rightTextOf(item)}», and we key «${rightTextOf(question)}»: ` +
         'add "answer: changed", "answer: former" or "answer: same"',
     );
   }

@@ -1,6 +1,6 @@
-import type { Question } from '../../../src/domain/bank/schema';
+import type { Question, Wording } from '../../../src/domain/bank/schema';
+import { rightTextOf } from '../../../src/domain/bank/wording';
 import { areAlike } from '../../characters';
-import { rightOf, type Wording } from '../list';
 import { tally } from '../tally';
 import { isFigure, likeness, rootsOf, termsOf, vectorOf, type Vector } from './terms';
 
@@ -39,7 +39,7 @@ function leadOfRightOptions(one: Wording, other: Wording): number {
 }
 
 function haveOtherFigures(one: Wording, other: Wording): boolean {
-  const [a = [], b = []] = [one, other].map(each => rootsOf(rightOf(each)).filter(isFigure));
+  const [a = [], b = []] = [one, other].map(each => rootsOf(rightTextOf(each)).filter(isFigure));
   return a.some(figure => !b.includes(figure)) && b.some(figure => !a.includes(figure));
 }
 
@@ -47,7 +47,7 @@ function haveOtherFigures(one: Wording, other: Wording): boolean {
 export function keysAnotherOption(one: Wording, other: Wording): boolean {
   const hasAsWrong = ({ options, correctIndex }: Wording, text: string): boolean =>
     options.some((option, index) => index !== correctIndex && areAlike(option, text));
-  return hasAsWrong(one, rightOf(other)) || hasAsWrong(other, rightOf(one));
+  return hasAsWrong(one, rightTextOf(other)) || hasAsWrong(other, rightTextOf(one));
 }
 
 /** Where the law has changed the answer, the exam wording may key the former one. */

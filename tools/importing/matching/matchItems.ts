@@ -1,7 +1,8 @@
 import { ticketPool } from '../../../src/domain/bank/consistency';
 import type { Bank, Question } from '../../../src/domain/bank/schema';
+import { rightTextOf, wordingOf } from '../../../src/domain/bank/wording';
 import { areAlike } from '../../characters';
-import { rightOf, type Item } from '../list';
+import { type Item } from '../list';
 import { seemsToDisagree, wordingsOfToday } from './answers';
 import { rankerOf, type Candidate } from './ranking';
 
@@ -37,14 +38,14 @@ function pairOff(rankings: Candidate[][]): Map<number, Candidate> {
 }
 
 function doubtsAboutAnswer(item: Item, question: Question): (string | false)[] {
-  const asked = question.examWording ?? question;
+  const asked = wordingOf(question, 'exam');
   return [
     item.correctIndex >= 0 &&
       seemsToDisagree(item, wordingsOfToday(question)) &&
       'The right answers seem to disagree.',
     areAlike(item.text, asked.text) &&
-      !areAlike(rightOf(item), rightOf(asked)) &&
-      `Its right option used to read «${rightOf(asked)}».`,
+      !areAlike(rightTextOf(item), rightTextOf(asked)) &&
+      `Its right option used to read «${rightTextOf(asked)}».`,
     question.formerAnswer !== null && 'The law has changed this answer: see which the list keys.',
   ];
 }

@@ -1,7 +1,8 @@
 // TF-IDF cosines rather than a search library's BM25, whose scores have no scale on which to say
 // that an item matches nothing.
-import type { Question } from '../../../src/domain/bank/schema';
-import { isSameWording, type Wording } from '../list';
+import type { Question, Wording } from '../../../src/domain/bank/schema';
+import { wordingOf } from '../../../src/domain/bank/wording';
+import { isSameWording } from '../list';
 import { tally } from '../tally';
 import { likeness, termsOf, vectorOf, type Vector } from './terms';
 
@@ -54,7 +55,7 @@ export function rankerOf(
     return indexed
       .map(({ question, vector }) => ({
         question,
-        score: isSameWording(item, question.examWording ?? question)
+        score: isSameWording(item, wordingOf(question, 'exam'))
           ? 1
           : likeness(itemVector, vector) * weightOf(question),
       }))

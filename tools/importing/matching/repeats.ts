@@ -1,5 +1,6 @@
+import { rightTextOf } from '../../../src/domain/bank/wording';
 import { wordsOf } from '../../../src/domain/search/words';
-import { rightOf, type Item, type Ticket } from '../list';
+import { type Item, type Ticket } from '../list';
 import { isFigure, rootsOf } from './terms';
 
 const NEGATIONS = ['не', 'ни', 'нет', 'без'];
@@ -38,7 +39,7 @@ function areNearlySame(one: Reading, other: Reading): boolean {
 }
 
 function haveSameKey(one: Item, other: Item): boolean {
-  const at = other.options.map(plain).indexOf(plain(rightOf(one)));
+  const at = other.options.map(plain).indexOf(plain(rightTextOf(one)));
   return other.correctIndex === (at < 0 ? one.correctIndex : at);
 }
 
@@ -47,7 +48,7 @@ function doubtsAboutRepeat(first: Reading, { item, words }: Reading): string[] {
   return [
     words !== first.words && `Item ${item.number} is merged into it, but reads ${quoted}.`,
     !haveSameKey(first.item, item) &&
-      `Item ${item.number} repeats it with ${rightOf(item) ? `the key «${rightOf(item)}»` : 'no key'}.`,
+      `Item ${item.number} repeats it with ${rightTextOf(item) ? `the key «${rightTextOf(item)}»` : 'no key'}.`,
   ].filter(doubt => doubt !== false);
 }
 

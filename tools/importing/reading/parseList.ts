@@ -1,5 +1,6 @@
 import { BANK_LIMITS } from '../../../src/domain/bank/limits';
 import { counted } from '../../text';
+import { needFixedOrder } from '../fixedOrder';
 import { excerpt, type Item, type Line } from '../list';
 import { splitIntoBlocks } from './blocks';
 import { follows } from './numbering';
@@ -55,6 +56,7 @@ function toItem(block: Block, usualCount: number, unwrap: Unwrap): Item {
     text: stem.replace(KEY_IN_STEM, '').replace(/([?:.])? ?;$/, (_, mark = ':') => mark),
     options,
     correctIndex,
+    fixedOrder: needFixedOrder(options),
     flags,
   };
 }
