@@ -20,9 +20,14 @@ interface RunningScript {
 }
 
 /** Starts one of the project's commands as a single process, so that signals reach it. */
-export function startScript(script: string, args: string[], env: Variables = {}): RunningScript {
+export function startScript(
+  script: string,
+  args: string[],
+  env: Variables = {},
+  cwd = PROJECT_ROOT,
+): RunningScript {
   const child = spawn(process.execPath, ['--import', 'tsx', script, ...args], {
-    cwd: PROJECT_ROOT,
+    cwd,
     env: { ...process.env, ...env },
   });
   const output = { stdout: '', stderr: '' };

@@ -9,7 +9,7 @@ test('a bank published into PostgreSQL reaches the user through the real server'
   app,
 }) => {
   const bank = smallBank();
-  const next = edited(bank, { a2: { options: ['New', 'Other'] }, s1: null });
+  const next = edited(bank, { a2: { revision: 1 }, s1: null });
   next.questions.push(question('a5', 'law', { text: 'Новый вопрос про ружьё?' }));
   const database = await createTestDatabase();
   const server = await startBankServer(database.url);

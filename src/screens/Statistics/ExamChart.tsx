@@ -21,8 +21,8 @@ import { usePercentAxis } from './usePercentAxis';
 /** Any closer, dots run together and the line is mere noise, so a trend is drawn over it. */
 const MIN_DOT_SPACING = 8;
 
-/** Room under the axis, so that a dot at 0% is drawn whole. */
-const DOT_ROOM = 8;
+/** A sliver of a section under the axis, so that a dot at 0% is drawn whole. */
+const DOT_ROOM = 0.1;
 
 export function ExamChart({ exams }: { exams: ExamScore[] }): ReactElement {
   const mark = passMark(useBank());
@@ -67,7 +67,7 @@ export function ExamChart({ exams }: { exams: ExamScore[] }): ReactElement {
           width={axis.width - margin}
           endSpacing={margin}
           xAxisLabelsHeight={0}
-          labelsExtraHeight={DOT_ROOM}
+          noOfSectionsBelowXAxis={DOT_ROOM}
           showReferenceLine1
           referenceLine1Position={mark}
           referenceLine1Config={{
