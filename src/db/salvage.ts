@@ -1,10 +1,23 @@
 import { isDamage, type Database, type SqlDriver, type SqlValue, type Write } from './database';
-import { insertions, queryCount, queryIds, write } from './sql';
+import { fromJson, insertions, queryCount, queryIds, write } from './sql';
 
 const PAGE_ROWS = 200;
 const LAST_ROWID = 2 ** 32;
 /** Slow enough not to leap over a sound page that lies between two broken ones. */
 const STRIDE_GROWTH = 1.05;
+
+const JSON_COLUMNS = [
+  'aliases',
+  'change',
+  'examWording',
+  'keywords',
+  'options',
+  'questionIds',
+  'relatedIds',
+  'request',
+  'termIds',
+  'wordings',
+];
 
 type StoredRow = Record<string, SqlValue>;
 type NumberedRow = StoredRow & { place: number };
@@ -71,13 +84,22 @@ export async function readTableNames(damaged: SqlDriver): Promise<string[] | nul
   );
 }
 
-/** Gives whether every row went in: a garbled one that breaks a constraint is left out. */
+function isLegible(row: StoredRow): boolean {
+  try {
+    JSON_COLUMNS.forEach(column => fromJson(String(row[column] ?? null)));
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Gives whether every row went in: a garbled one is left out. */
 export async function fillTable(
   fresh: SqlDriver,
   table: string,
   rows: StoredRow[],
 ): Promise<boolean> {
-  await fresh.batch(insertions(`INSERT OR IGNORE INTO ${table}`, rows));
+  await fresh.batch(insertions(`INSERT OR IGNORE INTO ${table}`, rows.filter(isLegible)));
   return (await queryCount(fresh, `FROM ${table}`, [])) === rows.length;
 }
 

@@ -20,7 +20,12 @@ function toColumn(value: unknown): SqlValue {
 
 /** Reads back a list or an object that a column holds as JSON. */
 export function fromJson<Value>(column: string | NoInfer<Value & null>): Value {
-  return JSON.parse(column ?? 'null') as Value;
+  try {
+    return JSON.parse(column ?? 'null') as Value;
+  } catch {
+    // SQLite does not notice damage in the tail of a long row.
+    throw new Error('A row of the database is malformed');
+  }
 }
 
 function chunks<Item>(items: Item[], size: number): Item[][] {

@@ -19,6 +19,8 @@ function useOpenQuiz(how: Opening): (attempt: Attempt) => Promise<void> {
     await prefetchQuestion(runtime, currentIdOf(attempt));
     if (stack.isFocused()) {
       stack[how]('Quiz');
+    } else {
+      await runtime.quiz.leave(attempt.id);
     }
   };
 }

@@ -444,7 +444,7 @@ export const en = {
     },
     exam: {
       title: 'You have learnt every question',
-      detail: 'Now pass the exam three times in a row.',
+      detail: 'Now pass the exam three times in a row: {{part}} of {{whole}} so far.',
       readyTitle: 'The theory is done',
       readyDetail: 'An exam a day keeps it fresh until the check.',
       action: 'Take an exam',
@@ -499,6 +499,7 @@ export const en = {
       notes: 'notes',
       readMarks: 'read marks',
       archive: 'archived questions',
+      pausedQuiz: 'the unfinished quiz (its answers count)',
     },
     needsUpdate: 'The questions were installed afresh. Check for their updates in Settings.',
     fileKept: 'The damaged file is still on the phone.',

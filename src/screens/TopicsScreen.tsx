@@ -6,7 +6,7 @@ import { ModeHint } from '../components/study/ModeHint';
 import { ResumeBar } from '../components/study/ResumeBar';
 import { StartFooter } from '../components/study/StartFooter';
 import { TopicPicker } from '../components/study/TopicPicker';
-import { countQuestions, type TopicSummary } from '../domain/bank/question';
+import { countChosen } from '../domain/bank/question';
 import { useTopics } from '../hooks/queries/topics';
 import { useStartQuiz } from '../hooks/useStartQuiz';
 import { useTexts } from '../i18n/texts';
@@ -14,7 +14,7 @@ import { useTexts } from '../i18n/texts';
 export function TopicsScreen(): ReactElement {
   const { t } = useTexts();
   const startQuiz = useStartQuiz('replace');
-  const [chosen, setChosen] = useState<TopicSummary[]>([]);
+  const [topicIds, setTopicIds] = useState<string[]>([]);
   return (
     <Screen title={t('modes.topics')}>
       <ResumeBar mode="topics" />
@@ -23,11 +23,11 @@ export function TopicsScreen(): ReactElement {
           <>
             <Scroll>
               <ModeHint mode="topics" />
-              <TopicPicker topics={topics} chosen={chosen} onChange={setChosen} />
+              <TopicPicker topics={topics} chosenIds={topicIds} onChange={setTopicIds} />
             </Scroll>
             <StartFooter
-              count={countQuestions(chosen)}
-              onStart={() => startQuiz({ kind: 'topics', topicIds: chosen.map(({ id }) => id) })}
+              count={countChosen(topics, topicIds)}
+              onStart={() => startQuiz({ kind: 'topics', topicIds })}
             />
           </>
         )}

@@ -9,7 +9,8 @@ import { LinkCard } from '../components/ui/LinkCard';
 import { ProgressBar } from '../components/ui/ProgressBar';
 import { Tag } from '../components/ui/Tag';
 import { Text } from '../components/ui/Text';
-import { examStages, isUnfinished, type Stage } from '../domain/progress/readiness';
+import { nextStage } from '../domain/progress/nextStep';
+import { isUnfinished, type Stage } from '../domain/progress/readiness';
 import { useOverview } from '../hooks/queries/overview';
 import { useStartQuiz } from '../hooks/useStartQuiz';
 import { useTexts } from '../i18n/texts';
@@ -19,7 +20,7 @@ function Stages({ stages }: { stages: Stage[] }): ReactElement {
   const { t } = useTexts();
   const startQuiz = useStartQuiz();
   const styles = useStyles();
-  const current = examStages(stages).find(isUnfinished) ?? stages.find(isUnfinished);
+  const current = nextStage(stages) ?? stages.find(isUnfinished);
 
   function renderStage(stage: Stage, index: number): ReactElement {
     const { id, title, extra, learned, questionCount } = stage;

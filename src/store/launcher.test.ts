@@ -6,6 +6,7 @@ import { ENGINES } from '../../test/support/sqlite';
 import { dumpTables } from '../../test/support/tables';
 import { isDamage } from '../db/database';
 import { setStar } from '../db/favourites';
+import { readFullQuestion } from '../db/fullQuestion';
 import { setReadMark } from '../db/law';
 import { readNotes, saveNote } from '../db/notes';
 import { readArchive } from '../db/questions';
@@ -137,6 +138,24 @@ describe.each(ENGINES)('on %s', (_, open) => {
     const phone = phoneWith(withRootZeroed(name), fullBank());
     expect(await repair(phone)).toMatchObject({ needsUpdate });
     expect(phone.bank.getState().version).toBe(version);
+  });
+
+  test('what going back to the bundled bank costs is reported', async () => {
+    const provisions = fullBank().provisions.map(each => ({ ...each, summary: 'Older.' }));
+    const older = edited(fullBank(), { a1: { examWording: null } }, { version: 1, provisions });
+    expect((await repair(phoneWith(withRootZeroed('guide'), older))).losses).toEqual([
+      'readMarks',
+      'pausedQuiz',
+    ]);
+  });
+
+  test('a row garbled where SQLite does not notice is damage too, and is repaired', async () => {
+    const at = Buffer.from(sound).lastIndexOf('"False for a3');
+    const phone = phoneWith(sound.slice().fill(0, at, at + 20));
+    await phone.relaunch();
+    expect(await readFullQuestion(phone.db, 'a3').catch(isDamage)).toBe(true);
+    expect((await repair(phone)).losses).toEqual([]);
+    expect((await readFullQuestion(phone.db, 'a3')).examWording.options).toHaveLength(3);
   });
 
   test('a kill at any write of a repair loses nothing, and the damaged file is never written', async () => {

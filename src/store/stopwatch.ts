@@ -35,8 +35,16 @@ export function createStopwatchStore(clock: Clock): StopwatchStore {
   return {
     ...store,
     read: () => moveOn(),
-    load: ({ elapsedMs, timeLimitMs }) =>
-      moveOn({ presence: 'closed', isTimed: timeLimitMs !== null, elapsedMs, idleMs: 0 }),
+    load({ startedAt, elapsedMs, timeLimitMs }) {
+      const setBackMs = Math.max(0, Date.parse(startedAt) + elapsedMs - clock.now());
+      moveOn({
+        presence: 'closed',
+        isTimed: timeLimitMs !== null,
+        elapsedMs,
+        idleMs: 0,
+        setBackMs,
+      });
+    },
     setPresence: presence => moveOn({ presence }),
   };
 }

@@ -21,10 +21,8 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import Info from 'lucide-react-native/icons/info';
 import Layers from 'lucide-react-native/icons/layers';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Minus from 'lucide-react-native/icons/minus';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
@@ -67,7 +65,6 @@ export const icons = {
   info: Info,
   law: Scale,
   marathon: Route,
-  minus: Minus,
   mistakes: RotateCcw,
   noImage: ImageOff,
   noResults: SearchX,
@@ -75,7 +72,6 @@ export const icons = {
   offline: WifiOff,
   open: Circle,
   pause: CirclePause,
-  plus: Plus,
   questions: ListChecks,
   recheck: RotateCcwClock,
   resume: CirclePlay,

@@ -11,6 +11,7 @@
   url: https://www.consultant.ru/document/cons_doc_LAW_12679/b5a88ca0c298e61d84559e751b56c836383e389b/
   mustRead: true
   keywords:
+    - стрелять в человека
     - применение оружия
     - самооборона
     - когда можно стрелять

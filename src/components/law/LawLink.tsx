@@ -38,7 +38,7 @@ export function LawLink({ url, isOfficial = false, citation }: Props): ReactNode
   const { t } = useTexts();
   const { services, connection } = useRuntime();
   const isOnline = useStore(connection, state => state.isOnline);
-  const [hasFailed, setFailed] = useState(false);
+  const [failedUrl, setFailedUrl] = useState<string>();
   const reach = citation === undefined ? 'page' : 'wholeAct';
   const site = siteName(url);
   const testID = isOfficial ? 'official-link' : 'law-link';
@@ -50,7 +50,7 @@ export function LawLink({ url, isOfficial = false, citation }: Props): ReactNode
         () => true,
         () => false,
       ));
-    setFailed(!isOpened);
+    setFailedUrl(isOpened ? undefined : url);
   }
 
   if (!isOnline) {
@@ -87,7 +87,7 @@ export function LawLink({ url, isOfficial = false, citation }: Props): ReactNode
           {t('law.lookFor', { citation })}
         </Text>
       )}
-      {hasFailed && <Unopened url={url} />}
+      {failedUrl === url && <Unopened url={url} />}
     </>
   );
 }

@@ -21,10 +21,12 @@ export function MarkButtons({ questionId, isRetired = false }: Props): ReactElem
     <>
       <StarButton
         isStarred={marks?.starredIds.has(questionId) ?? false}
-        onChange={isStarred => setStar(questionId, isStarred)}
+        questionId={questionId}
+        onChange={setStar}
       />
       <IconButton
         testID="note"
+        subject={questionId}
         icon="note"
         fill={hasNote ? 'mark' : undefined}
         label={t(hasNote ? 'note.edit' : 'note.add')}

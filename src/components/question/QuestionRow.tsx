@@ -47,7 +47,7 @@ export function QuestionRow(props: Props): ReactElement {
         )}
       </TappableCard>
       <View style={styles.corner}>
-        <StarButton isStarred={isStarred} onChange={value => onStar(id, value)} />
+        <StarButton isStarred={isStarred} questionId={id} onChange={onStar} />
       </View>
     </View>
   );

@@ -3,11 +3,12 @@ import { useTexts } from '../../i18n/texts';
 import { IconButton } from '../ui/IconButton';
 
 interface Props {
+  questionId: string;
   isStarred: boolean;
-  onChange(isStarred: boolean): void;
+  onChange(questionId: string, isStarred: boolean): void;
 }
 
-export function StarButton({ isStarred, onChange }: Props): ReactElement {
+export function StarButton({ questionId, isStarred, onChange }: Props): ReactElement {
   const { t } = useTexts();
   return (
     <IconButton
@@ -17,7 +18,8 @@ export function StarButton({ isStarred, onChange }: Props): ReactElement {
       icon="star"
       fill={isStarred ? 'mark' : undefined}
       label={t('question.star')}
-      onPress={() => onChange(!isStarred)}
+      subject={questionId}
+      onPress={() => onChange(questionId, !isStarred)}
     />
   );
 }

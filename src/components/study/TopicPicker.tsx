@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { countQuestions, type TopicSummary } from '../../domain/bank/question';
+import { idsOf } from '../../domain/lists';
 import { useTexts } from '../../i18n/texts';
 import { CheckCard } from '../ui/CheckCard';
 
 interface Props {
   topics: TopicSummary[];
-  chosen: TopicSummary[];
-  onChange(chosen: TopicSummary[]): void;
+  chosenIds: string[];
+  onChange(chosenIds: string[]): void;
 }
 
-export function TopicPicker({ topics, chosen, onChange }: Props): ReactElement {
+export function TopicPicker({ topics, chosenIds, onChange }: Props): ReactElement {
   const { t } = useTexts();
   return (
     <>
@@ -17,20 +18,20 @@ export function TopicPicker({ topics, chosen, onChange }: Props): ReactElement {
         testID="all-topics"
         label={t('picker.all')}
         detail={t('common.questions', { count: countQuestions(topics) })}
-        isChecked={chosen.length === topics.length}
-        onChange={isChecked => onChange(isChecked ? topics : [])}
+        isChecked={topics.every(({ id }) => chosenIds.includes(id))}
+        onChange={isChecked => onChange(isChecked ? idsOf(topics) : [])}
       />
-      {topics.map(topic => {
-        const size = t('common.questions', { count: topic.questionCount });
+      {topics.map(({ id, title, extra, questionCount }) => {
+        const size = t('common.questions', { count: questionCount });
         return (
           <CheckCard
-            key={topic.id}
-            testID={`topic-${topic.id}`}
-            label={topic.title}
-            detail={topic.extra ? `${size} · ${t('common.beyondList')}` : size}
-            isChecked={chosen.includes(topic)}
+            key={id}
+            testID={`topic-${id}`}
+            label={title}
+            detail={extra ? `${size} · ${t('common.beyondList')}` : size}
+            isChecked={chosenIds.includes(id)}
             onChange={isChecked =>
-              onChange(isChecked ? [...chosen, topic] : chosen.filter(other => other !== topic))
+              onChange(isChecked ? [...chosenIds, id] : chosenIds.filter(other => other !== id))
             }
           />
         );

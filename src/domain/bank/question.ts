@@ -23,6 +23,10 @@ export function countQuestions(topics: TopicSummary[]): number {
   return sumOf(topics, 'questionCount');
 }
 
+export function countChosen(topics: TopicSummary[] | undefined, chosenIds: string[]): number {
+  return countQuestions(topics?.filter(({ id }) => chosenIds.includes(id)) ?? []);
+}
+
 export function labelOf({ label, number }: Pick<Question, 'label' | 'number'>): string {
   return label ?? String(number);
 }

@@ -20,7 +20,7 @@ export type NextStep =
   | { kind: 'stage'; request: QuizRequest; stage: Stage; number: number; isFirstEver: boolean }
   | { kind: 'ticket'; request: QuizRequest; number: number; passed: number; total: number }
   | { kind: 'reading'; provisionId: string; count: number }
-  | { kind: 'exam'; request: QuizRequest; isReady: boolean };
+  | { kind: 'exam'; request: QuizRequest; isReady: boolean; passes: number };
 
 function repairStep({ stages }: Overview): NextStep | undefined {
   const [due, count] = [sumOf(stages, 'dueRechecks'), sumOf(stages, 'mistakes')];
@@ -38,8 +38,12 @@ function repairStep({ stages }: Overview): NextStep | undefined {
   }
 }
 
+export function nextStage(stages: Stage[]): Stage | undefined {
+  return examStages(stages).find(isUnfinished);
+}
+
 function stageStep({ stages }: Overview): NextStep | undefined {
-  const stage = examStages(stages).find(isUnfinished);
+  const stage = nextStage(stages);
   return (
     stage && {
       kind: 'stage',
@@ -81,6 +85,11 @@ export function nextStepOf(overview: Overview, paused: Attempt | null): NextStep
     repairStep(overview) ??
     stageStep(overview) ??
     ticketStep(overview) ??
-    readingStep(overview) ?? { kind: 'exam', request: { kind: 'exam' }, isReady }
+    readingStep(overview) ?? {
+      kind: 'exam',
+      request: { kind: 'exam' },
+      isReady,
+      passes: overview.passesInARow,
+    }
   );
 }

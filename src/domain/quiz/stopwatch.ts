@@ -1,9 +1,6 @@
 import { toInstant } from '../time';
 import type { Attempt } from './attempt';
 
-/** A clock is set by hand to the minute. */
-const SETTING_ERROR_MS = 60_000;
-
 export type Presence = 'onScreen' | 'inBackground' | 'closed';
 
 export interface ClockReading {
@@ -31,9 +28,7 @@ export function advance(stopwatch: Stopwatch, reading: ClockReading): Stopwatch 
   const { presence, isTimed, elapsedMs, idleMs, setBackMs } = stopwatch;
   const awake = reading.uptime - stopwatch.reading.uptime;
   const gain = reading.wall - stopwatch.reading.wall - awake;
-  const isSetBack = gain < -SETTING_ERROR_MS;
-  const isSetRight = gain > setBackMs - SETTING_ERROR_MS;
-  const unexplained = Math.max(0, isSetRight ? gain - setBackMs : gain);
+  const unexplained = Math.max(0, gain - setBackMs);
   const passed = awake + (presence === 'inBackground' ? unexplained : 0);
   const isRunning = presence === 'onScreen' || (presence === 'inBackground' && isTimed);
   return {
@@ -41,7 +36,7 @@ export function advance(stopwatch: Stopwatch, reading: ClockReading): Stopwatch 
     reading,
     elapsedMs: elapsedMs + (isRunning ? passed : 0),
     idleMs: idleMs + passed,
-    setBackMs: isSetRight ? 0 : setBackMs - (isSetBack ? gain : 0),
+    setBackMs: Math.max(0, setBackMs - gain),
   };
 }
 

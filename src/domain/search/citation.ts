@@ -23,12 +23,21 @@ export function isNumber(word: QueryWord | undefined): word is QueryWord {
   return /^\d/.test(word?.typed ?? '');
 }
 
-/** "1, 5–7" gives 1, 5, 6 and 7. */
+/** The whole numbers after one, up to another. */
+function counting(after: number, last: number): string[] {
+  const length = Math.min(last - after, LONGEST_RANGE);
+  return Array.from({ length }, (_, index) => String(after + index + 1));
+}
+
+/** "1, 5–7.2" gives 1, 5, 6, 7, 7.1 and 7.2. */
 function numbersIn(list: string): string[] {
-  return [...list.matchAll(CITED_NUMBERS)].flatMap(([, first = '', last = first]) => {
-    const from = parseInt(first, 10);
-    const length = Math.min(parseInt(last, 10) - from, LONGEST_RANGE);
-    return [first, ...Array.from({ length }, (_, index) => String(from + index + 1)), last];
+  return [...list.matchAll(CITED_NUMBERS)].flatMap(([, first = '', last]) => {
+    if (last === undefined) {
+      return first;
+    }
+    const [whole = 0, inserted = 0] = last.split('.').map(Number);
+    const insertions = counting(0, inserted).map(number => `${whole}.${number}`);
+    return [first, ...counting(parseInt(first, 10), whole), ...insertions];
   });
 }
 

@@ -1,8 +1,7 @@
-import type { LawDoc } from '../bank/schema';
 import { isNumber, takeCitation, type CitationStep } from './citation';
-import { namesOf, type LawEntry } from './lawEntries';
+import { takeDocument, type DocumentName } from './documentNames';
+import type { LawEntry } from './lawEntries';
 import type { QueryWord } from './query';
-import { stem, wordsOf } from './words';
 
 /** How well an entry meets one part of a query: 0 if not at all. */
 type Score = (entry: LawEntry) => number;
@@ -15,7 +14,7 @@ export interface Criterion {
 
 const SCORES = {
   citation: 8,
-  document: 2,
+  document: 8,
   title: 3,
   keyword: 5,
   body: 1,
@@ -28,38 +27,54 @@ const FUNCTION_WORDS = new Set(
   нужны о об он от по после при про с свое сколько со такое то у чем что чтобы это я`.split(/\s+/),
 );
 
-/** «24» names article 24 best, 24.1 less well, and 240 only while there is no article 24. */
+/** «24» names article 24 best and 24.1 less well. While it is still being typed, 240 too. */
 function citing(
-  entries: LawEntry[],
   stepsOf: (entry: LawEntry) => CitationStep[],
   number: string,
+  isUnfinished: boolean,
 ): Score {
-  const has = (entry: LawEntry, start: string): boolean =>
-    stepsOf(entry).some(step => `${step.number}.`.startsWith(start));
-  const start = entries.some(entry => has(entry, `${number}.`)) ? `${number}.` : number;
+  const start = isUnfinished ? number : `${number}.`;
   return entry => {
-    const isExact = stepsOf(entry).some(step => step.number === number);
-    return has(entry, start) ? SCORES.citation / (isExact ? 1 : 2) : 0;
+    const numbers = stepsOf(entry).map(step => step.number);
+    const isNear = numbers.some(cited => cited.startsWith(start));
+    return SCORES.citation * (numbers.includes(number) ? 1 : Number(isNear) / 2);
   };
 }
 
 function stepScore(
-  entries: LawEntry[],
   { unit, number }: CitationStep,
   isSubdivision: boolean,
+  isUnfinished: boolean,
 ): Score {
   const stepsOf = (entry: LawEntry): CitationStep[] =>
     entry.steps.filter(step => step.unit === unit);
-  const cites = citing(entries, stepsOf, number);
+  const cites = citing(stepsOf, number, isUnfinished);
   // A rule that cites its article whole answers for any part of it.
   return isSubdivision
-    ? entry => (stepsOf(entry).length > 0 ? cites(entry) / 4 : Number(entry.steps.length > 0) / 4)
+    ? entry => (stepsOf(entry).length > 0 ? cites(entry) : Number(entry.steps.length > 0)) / 4
     : cites;
 }
 
-function wordScore(entries: LawEntry[], word: QueryWord, query: QueryWord[]): Score {
+/** With no citation, a rule that speaks of the document will do too: «штраф за правила охоты». */
+function documentScore(
+  docId: string,
+  name: QueryWord[],
+  isAlone: boolean,
+  isCited: boolean,
+): Score {
+  return entry => {
+    if (entry.docId === docId) {
+      return SCORES.document * (isAlone && entry.item.kind === 'document' ? 3 : 1);
+    }
+    const isMentioned =
+      !isCited && name.every(({ atStart }) => atStart.test(`${entry.title} ${entry.body}`));
+    return isMentioned ? SCORES.document / (isAlone ? 2 : 1) : 0;
+  };
+}
+
+function wordScore(word: QueryWord, query: QueryWord[]): Score {
   const { pattern, atStart, typed } = word;
-  const cites = isNumber(word) ? citing(entries, ({ steps }) => steps.slice(0, 1), typed) : () => 0;
+  const cites = isNumber(word) ? citing(({ steps }) => steps.slice(0, 1), typed, false) : () => 0;
   /** A phrase counts for more, the more of it the query covers. */
   const inPhrase = (phrase: string): number => {
     if (!atStart.test(phrase)) {
@@ -79,37 +94,6 @@ function wordScore(entries: LawEntry[], word: QueryWord, query: QueryWord[]): Sc
       : 0);
 }
 
-export interface DocumentName {
-  docId: string;
-  stems: string[];
-}
-
-/** The longest first, so that «закон об оружии» is not taken for a shorter name within it. */
-export function documentNames(docs: LawDoc[]): DocumentName[] {
-  return docs
-    .flatMap(doc => namesOf(doc).map(name => ({ docId: doc.id, stems: wordsOf(name).map(stem) })))
-    .filter(({ stems }) => stems.length > 0)
-    .sort((a, b) => b.stems.length - a.stems.length);
-}
-
-function takeDocument(
-  words: QueryWord[],
-  names: DocumentName[],
-): { docId?: string; rest: QueryWord[] } {
-  for (const { docId, stems } of names) {
-    const at = words.findIndex((_, start) =>
-      stems.every((each, offset) => words[start + offset]?.stem === each),
-    );
-    if (at >= 0) {
-      const rest = [...words.slice(0, at), ...words.slice(at + stems.length)];
-      // People give two names at once: «закон об оружии 150-ФЗ».
-      const ownNames = names.filter(name => name.docId === docId);
-      return { docId, rest: takeDocument(rest, ownNames).rest };
-    }
-  }
-  return { rest: words };
-}
-
 /** Splits a query into a document's name, a citation and plain words, and makes a test of each. */
 export function criteriaOf(
   query: QueryWord[],
@@ -121,14 +105,16 @@ export function criteriaOf(
   const meaningful = rest.filter(({ typed }) => !FUNCTION_WORDS.has(typed));
   const words = meaningful.length > 0 || rest.length < query.length ? meaningful : rest;
 
-  const inDocument: Score = entry => {
-    const isWanted = unnamed.length === 0 && entry.item.kind === 'document';
-    return entry.docId === docId ? SCORES[isWanted ? 'citation' : 'document'] : 0;
-  };
+  const name = query.filter(word => !unnamed.includes(word));
+  const isUnfinished = ({ unit, number }: CitationStep): boolean =>
+    number === query.at(-1)?.typed &&
+    !entries.some(entry => entry.steps.some(step => step.unit === unit && step.number === number));
   const required = [
-    ...(docId ? [inDocument] : []),
-    ...steps.map((step, index) => stepScore(entries, step, index > 0 || words.some(isNumber))),
-    ...words.map(word => wordScore(entries, word, words)),
+    ...(docId ? [documentScore(docId, name, unnamed.length === 0, unnamed.some(isNumber))] : []),
+    ...steps.map((step, index) =>
+      stepScore(step, index > 0 || words.some(isNumber), isUnfinished(step)),
+    ),
+    ...words.map(word => wordScore(word, words)),
   ];
   const optional = rest
     .filter(word => !words.includes(word))

@@ -1,9 +1,9 @@
 import type { LawLibrary } from '../law/law';
 import { isNumber } from './citation';
-import { criteriaOf, documentNames, type Criterion, type DocumentName } from './lawCriteria';
+import { documentNames, type DocumentName } from './documentNames';
+import { criteriaOf, type Criterion } from './lawCriteria';
 import { entriesOf, type LawEntry } from './lawEntries';
 import { readQuery, type QueryWord } from './query';
-import { fold } from './words';
 
 const NEAREST_SHOWN = 8;
 /** With fewer results than this, one may hold every word by chance, so the nearest follow too. */
@@ -53,12 +53,7 @@ export function createLawSearch(library: LawLibrary, guideName: string): LawSear
       entries: entriesOf(library, guideName),
       names: documentNames(library.docs),
     });
-    const typed = readQuery(query);
-    // A title may hold a document's name or a number, which are then only words.
-    const isTitle = entries.some(
-      ({ item, title }) => item.kind === 'provision' && title === fold(query),
-    );
-    const { criteria, words } = criteriaOf(typed, entries, isTitle ? [] : names);
+    const { criteria, words } = criteriaOf(readQuery(query), entries, names);
     const matches = rank(entries, criteria);
     const entriesThat = (isComplete: boolean): LawEntry[] =>
       matches.filter(match => match.isComplete === isComplete).map(match => match.entry);

@@ -4,11 +4,14 @@ import { fold, stem, wordsOf } from './words';
 const STEM_ANYWHERE = 5;
 const STEM_AT_START = 4;
 
-const SHORT_ENDING = '(?:[аеиоуыюяйь]{1,2}(?:[вмх]|ми|го|му)?)?(?![а-я])';
+const SHORT_ENDING = 'ь?(?:[аеиоуыюяй]{1,2}(?:[вмх]|ми|го|му|т[ье]?|л[аио]?)?)?(?![а-я])';
 const WORD_START = '(?:^|[^а-я\\d])';
 
-/** The vowel that comes and goes: «курок» and «курка», «винтовка» and «винтовок». */
-const FLEETING_VOWEL = /^(.+?)[оеьй]?([кцнл])$/;
+/** The vowel that comes and goes: «курок» and «курка», «день» and «дня». */
+const FLEETING_VOWEL = /^(.+?)[оеьй]?([кцнл])[аеия]?$/;
+
+/** What only dresses a number: «вопрос № 1.47», «37-я». */
+const AROUND_NUMBER = /вопрос[\s№]*(\d)|(\d)-(?:[аое]?[яйе]|го)(?![а-я])/gi;
 
 export interface QueryWord {
   typed: string;
@@ -36,7 +39,7 @@ function patternsOf(typed: string, wordStem: string): Pick<QueryWord, 'pattern' 
 
 /** The one reading of a query that both searches share. Signs count only where it has no word. */
 export function readQuery(query: string): QueryWord[] {
-  const words = wordsOf(query.replace(/(\d)-(?:[аое]?[яйе]|го)(?![а-я])/gi, '$1'));
+  const words = wordsOf(query.replace(AROUND_NUMBER, '$1$2'));
   return (words.length > 0 ? words : fold(query).split(' ').filter(Boolean)).map(typed => {
     const wordStem = stem(typed);
     return { typed, stem: wordStem, ...patternsOf(typed, wordStem) };

@@ -14,6 +14,8 @@ test.each([
   ['винтовка', 'двух винтовок'],
   ['курок', 'спуск курка'],
   ['бойка', 'сломан боёк'],
+  ['носят', 'можно носить'],
+  ['дней', 'за один день'],
   ['пули', 'с пулей'],
   ['"Отбой"', 'команда «Отбой!»'],
   ['сейф — ключ?', 'ключи от сейфа'],
@@ -66,13 +68,15 @@ test('a question is found by its label and both wordings, not by its explanation
   expect(queries.map(query => finds(query, text))).toEqual([true, true, true, true, false]);
 });
 
-test.each(['1.4', '№ 1.4', '№1,4', '1.4.'])('%j puts the question with that label first', query => {
-  const listed = ['1.40', '2.1', '1.4'].map(label => ({
-    label,
-    searchText: searchTextOf(question('a1', 'law', { label })),
-  }));
-  expect(findQuestions(listed, query, each => each.searchText).map(({ label }) => label)).toEqual([
-    '1.4',
-    '1.40',
-  ]);
-});
+test.each(['1.4', '№ 1.4', '№1,4', '1.4.', 'Вопрос 1.4'])(
+  '%j puts the question with that label first',
+  query => {
+    const listed = ['1.40', '2.1', '1.4'].map(label => ({
+      label,
+      searchText: searchTextOf(question('a1', 'law', { label })),
+    }));
+    expect(findQuestions(listed, query, each => each.searchText).map(({ label }) => label)).toEqual(
+      ['1.4', '1.40'],
+    );
+  },
+);

@@ -23,8 +23,8 @@ export function findQuestions(
   if (words.length === 0) {
     return questions;
   }
-  const isLabelled = ({ label }: ListedQuestion): boolean =>
-    words.some(({ typed }) => typed === label);
+  const isLabelled = (question: ListedQuestion): boolean =>
+    words.some(({ typed }) => typed === labelOf(question));
   const found = questions.filter(question => {
     const text = foldedTextOf(question);
     return words.every(({ pattern }) => pattern.test(text));

@@ -6,7 +6,7 @@ import { Banner } from '../../components/ui/Banner';
 import { Tappable } from '../../components/ui/Tappable';
 import { Text } from '../../components/ui/Text';
 import { nextStepOf, type NextStep } from '../../domain/progress/nextStep';
-import { readinessOf, type Overview } from '../../domain/progress/readiness';
+import { PASSES_TO_BE_READY, readinessOf, type Overview } from '../../domain/progress/readiness';
 import { nameOf } from '../../hooks/attemptTexts';
 import { useStack } from '../../hooks/routes';
 import { useBank, usePausedAttempt } from '../../hooks/runtime';
@@ -51,7 +51,10 @@ function useStepTexts(step: NextStep): [title: string, detail: string] {
     case 'exam':
       return step.isReady
         ? [t('step.exam.readyTitle'), t('step.exam.readyDetail')]
-        : [t('step.exam.title'), t('step.exam.detail')];
+        : [
+            t('step.exam.title'),
+            t('step.exam.detail', { part: step.passes, whole: PASSES_TO_BE_READY }),
+          ];
   }
 }
 

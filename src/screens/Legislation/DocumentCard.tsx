@@ -7,17 +7,21 @@ import { Tappable } from '../../components/ui/Tappable';
 import { Text } from '../../components/ui/Text';
 import type { LawDoc } from '../../domain/bank/schema';
 import { shortTitleOf } from '../../domain/law/law';
+import type { QueryWord } from '../../domain/search/query';
 import { useStack } from '../../hooks/routes';
 import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/tokens';
+import { Highlighted } from './Highlighted';
 
 interface Props {
   doc: LawDoc;
   mistakes?: number;
+  /** Those that a search found it by. */
+  words?: QueryWord[];
 }
 
-export function DocumentCard({ doc, mistakes = 0 }: Props): ReactElement {
+export function DocumentCard({ doc, mistakes = 0, words = [] }: Props): ReactElement {
   const { t } = useTexts();
   const stack = useStack();
   return (
@@ -28,12 +32,14 @@ export function DocumentCard({ doc, mistakes = 0 }: Props): ReactElement {
         style={styles.summary}
       >
         <View style={layout.row}>
-          <Text variant="strong" style={layout.fill}>
+          <Highlighted variant="strong" words={words} style={layout.fill}>
             {shortTitleOf(doc)}
-          </Text>
+          </Highlighted>
           <Icon name="forward" color="muted" />
         </View>
-        <Text variant="small">{doc.description}</Text>
+        <Highlighted variant="small" words={words}>
+          {doc.description}
+        </Highlighted>
         <View style={layout.spread}>
           <Text variant="caption" color="muted" style={layout.shrink}>
             {doc.edition}

@@ -83,7 +83,7 @@ function Finding({
         />
       );
     case 'document':
-      return <DocumentCard doc={item.doc} />;
+      return <DocumentCard doc={item.doc} words={words} />;
     case 'term':
       return <TermCard term={item.term} library={library} words={words} />;
   }

@@ -7,7 +7,7 @@ import { ResumeBar } from '../../components/study/ResumeBar';
 import { StartFooter } from '../../components/study/StartFooter';
 import { TopicPicker } from '../../components/study/TopicPicker';
 import { Card } from '../../components/ui/Card';
-import { countQuestions, type TopicSummary } from '../../domain/bank/question';
+import { countChosen } from '../../domain/bank/question';
 import { clampMarathonCount } from '../../domain/quiz/marathon';
 import { useTopics } from '../../hooks/queries/topics';
 import { useStartQuiz } from '../../hooks/useStartQuiz';
@@ -21,10 +21,11 @@ const USUAL_COUNT = 20;
 export function MarathonScreen(): ReactElement {
   const { t } = useTexts();
   const startQuiz = useStartQuiz('replace');
-  const [chosen, setChosen] = useState<TopicSummary[]>([]);
+  const query = useTopics();
+  const [topicIds, setTopicIds] = useState<string[]>([]);
   const [wanted, setWanted] = useState(USUAL_COUNT);
   const [shuffle, setShuffle] = useState(true);
-  const pool = countQuestions(chosen);
+  const pool = countChosen(query.data, topicIds);
   const count = clampMarathonCount(wanted, pool);
   const { isCramped } = useTheme();
   const settings = pool > 0 && (
@@ -36,25 +37,18 @@ export function MarathonScreen(): ReactElement {
   return (
     <Screen title={t('modes.marathon')}>
       <ResumeBar mode="marathon" />
-      <Loaded query={useTopics()}>
+      <Loaded query={query}>
         {topics => (
           <>
             <Scroll>
               <ModeHint mode="marathon" />
-              <TopicPicker topics={topics} chosen={chosen} onChange={setChosen} />
+              <TopicPicker topics={topics} chosenIds={topicIds} onChange={setTopicIds} />
               {isCramped && settings}
             </Scroll>
             <StartFooter
               settings={!isCramped && settings}
               count={count}
-              onStart={() =>
-                startQuiz({
-                  kind: 'marathon',
-                  topicIds: chosen.map(({ id }) => id),
-                  count,
-                  shuffle,
-                })
-              }
+              onStart={() => startQuiz({ kind: 'marathon', topicIds, count, shuffle })}
             />
           </>
         )}

@@ -4,6 +4,7 @@ import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { nextStepOf } from '../../domain/progress/nextStep';
 import type { Overview } from '../../domain/progress/readiness';
+import { usePausedAttempt } from '../../hooks/runtime';
 import { useTexts } from '../../i18n/texts';
 
 export function AllClear({ overview }: { overview: Overview }): ReactElement {
@@ -15,7 +16,7 @@ export function AllClear({ overview }: { overview: Overview }): ReactElement {
         title={t('mistakes.allClearTitle')}
         message={t('mistakes.allClearMessage')}
       />
-      <StepButton step={nextStepOf(overview, null)} how="replace" />
+      <StepButton step={nextStepOf(overview, usePausedAttempt())} how="replace" />
     </Card>
   );
 }

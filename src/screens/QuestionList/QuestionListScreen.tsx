@@ -6,6 +6,7 @@ import { Screen } from '../../components/layout/Screen';
 import { QuestionList } from '../../components/question/QuestionList';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SearchBox } from '../../components/ui/SearchBox';
+import { idsOf } from '../../domain/lists';
 import {
   useArchive,
   useCatalogue,
@@ -100,7 +101,7 @@ export function QuestionListScreen(): ReactElement {
     <Screen title={t('tabs.Questions')}>
       <Loaded query={useCatalogue()}>
         {/* With another set of topics, the filter starts afresh. */}
-        {catalogue => <Browser key={catalogue.topics.map(({ id }) => id).join()} {...catalogue} />}
+        {catalogue => <Browser key={idsOf(catalogue.topics).join()} {...catalogue} />}
       </Loaded>
     </Screen>
   );

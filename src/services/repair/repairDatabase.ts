@@ -1,3 +1,4 @@
+import { readReadMarks } from '../../db/law';
 import { prepareDatabase } from '../../db/open';
 import {
   abandonPlanless,
@@ -10,6 +11,7 @@ import {
 } from '../../db/salvage';
 import { SUBJECTS_OF } from '../../db/tables';
 import type { Services } from '../../platform/services';
+import { mapValues } from '../../utils/mapValues';
 import { installBundledBank } from '../bank/installBundledBank';
 
 /** The user's tables, by what the user knows them as. */
@@ -26,7 +28,7 @@ const CONTENT_TABLES = Object.entries(SUBJECTS_OF)
   .filter(([table, subjects]) => subjects.includes('bank') && table !== 'bankVersions')
   .map(([table]) => table);
 
-export type Loss = keyof typeof USER_TABLES | 'archive';
+export type Loss = keyof typeof USER_TABLES | 'archive' | 'pausedQuiz';
 
 export interface RepairReport {
   /** What could not be saved, in whole or in part. */
@@ -73,13 +75,19 @@ export async function repairDatabase(
   const isBankWhole = receipts.isWhole && areWhole(CONTENT_TABLES);
   await fillTable(fresh, 'bankVersions', isBankWhole ? downloads : []);
   await db.batch(abandonPlanless());
-  await installBundledBank(db, services, () => {});
+  const readMarks = await readReadMarks(db);
+  const { hasAbandonedAttempt } = await installBundledBank(db, services, () => {});
+  if ((await readReadMarks(db)).size < readMarks.size) {
+    broken.add('provisionReads');
+  }
 
-  const losses = (Object.keys(USER_TABLES) as (keyof typeof USER_TABLES)[]).filter(
-    name => !areWhole(USER_TABLES[name]),
-  );
+  const isLost: Record<Loss, boolean> = {
+    ...mapValues(USER_TABLES, tables => !areWhole(tables)),
+    archive: (await countOrphanedMarks(db)) > 0,
+    pausedQuiz: hasAbandonedAttempt,
+  };
   return {
-    losses: (await countOrphanedMarks(db)) > 0 ? [...losses, 'archive'] : losses,
+    losses: (Object.keys(isLost) as Loss[]).filter(loss => isLost[loss]),
     needsUpdate: !isBankWhole && (downloads.length > 0 || !receipts.isWhole),
   };
 }
