@@ -12,19 +12,17 @@ import { watchConnection } from './connection';
 import { startCrashReporter } from './crashReporter';
 import { openDatabase } from './database';
 import { download } from './download';
-import { removeDownloadFiles } from './downloadFiles';
 
 export function startDeviceServices(): Services {
   // First, so that it sees a failure in any of the others.
   const crashReporter = startCrashReporter(Config.SENTRY_DSN);
-  // The last run may have been killed in the middle of a download.
-  void removeDownloadFiles();
 
   return {
     openDatabase,
     keyValues: createAsyncStorage('settings'),
     bundledBank,
-    bankApi: createHttpBankApi(Config.BANK_API_URL ?? '', download),
+    // Wrapped, like newId, so that its libraries load on first use and not at launch.
+    bankApi: createHttpBankApi(Config.BANK_API_URL ?? '', (url, options) => download(url, options)),
     crashReporter,
     watchConnection,
     openLink: url => Linking.openURL(url),
@@ -33,7 +31,6 @@ export function startDeviceServices(): Services {
     appVersion,
     clock,
     random: Math.random,
-    // Wrapped, so that the library loads at the first id and not at launch.
     newId: () => randomUUID(),
   };
 }

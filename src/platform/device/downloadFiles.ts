@@ -9,7 +9,7 @@ export function newDownloadPath(): string {
   return `${TemporaryDirectoryPath}/${PREFIX}${randomUUID()}`;
 }
 
-/** Never rejects: a file that will not go now goes on the next call. */
+/** Also those of a run that was killed. It never rejects: what will not go now goes next time. */
 export async function removeDownloadFiles(): Promise<void> {
   const files = await readDir(TemporaryDirectoryPath).catch(() => []);
   await Promise.allSettled(
