@@ -2,6 +2,8 @@
 
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <!-- Android 15 wraps by ink, React Native measures by advances: a label can lose a word. -->
+        <item name="android:useBoundsForWidth" tools:targetApi="35">false</item>
         <item name="android:windowBackground">@drawable/backdrop</item>
         <item name="android:windowLightStatusBar">@bool/is_backdrop_light</item>
     </style>
