@@ -1,8 +1,8 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { OverlayModal } from '../components/overlay/OverlayModal';
 import { PromptDialog } from '../components/overlay/PromptDialog';
-import { DismissStack } from '../components/overlay/Scrim';
 import { Toast } from '../components/overlay/Toast';
 import { NoteSheet } from '../components/question/NoteSheet';
 import { PictureSheet } from '../components/question/PictureSheet';
@@ -29,40 +29,29 @@ function PanelView({ panel }: { panel: Panel }): ReactElement {
   }
 }
 
-/**
- * The app's one Modal: iOS will not present two at once, and hides a toast under one. Standing
- * above the screens, it also keeps a half-written note open when an exam times out.
- */
-export function OverlayHost(): ReactNode {
+/** Standing above the screens, it keeps a half-written note open when an exam times out. */
+export function OverlayHost(): ReactElement {
   const { t } = useTexts();
   const { overlay } = useRuntime();
   const { panel, prompts, toast } = useStore(overlay);
   const [prompt] = prompts;
-  const [dismissals] = useState<(() => void)[]>([]);
+  const isOpen = panel !== null || prompt !== undefined;
 
   // The host goes only in a crash, and what it showed may be what crashed.
   useEffect(() => () => overlay.setState(overlay.getInitialState()), [overlay]);
 
+  // A Modal would hide a toast that stood outside it.
   const topLayer = toast && <Toast toast={toast} />;
-  if (!panel && !prompt) {
-    return topLayer;
-  }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={prompt?.title ?? t('app.name')}
-      onRequestClose={() => dismissals.at(-1)?.()}
-    >
-      <DismissStack value={dismissals}>
+    <>
+      <OverlayModal isOpen={isOpen} label={prompt?.title ?? t('app.name')}>
         <View aria-hidden={prompt !== undefined} style={layout.fill}>
           {panel && <PanelView panel={panel} />}
         </View>
         {prompt && <PromptDialog {...prompt} choose={choice => overlay.choose(prompt, choice)} />}
-      </DismissStack>
-      {topLayer}
-    </Modal>
+        {isOpen && topLayer}
+      </OverlayModal>
+      {!isOpen && topLayer}
+    </>
   );
 }

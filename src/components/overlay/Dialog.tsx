@@ -22,7 +22,7 @@ export function Dialog({ icon, title, onDismiss, children }: Props): ReactElemen
   // A keyboard that was open before the dialog would cover its buttons.
   useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Scrim holds="dialog" onDismiss={onDismiss}>
+    <Scrim holds="dialog" title={title} onDismiss={onDismiss}>
       <ScrollView
         testID="dialog"
         alwaysBounceVertical={false}

@@ -1,28 +1,20 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useContext, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../theme/theme';
 import { space } from '../../theme/tokens';
 import { Tappable } from '../ui/Tappable';
-
-/** How to dismiss each open layer, the topmost last. The system's Back button uses it. */
-export const DismissStack = createContext<(() => void)[]>([]);
+import { DismissStack, IsModalShown } from './OverlayModal';
 
 interface Props {
   /** A sheet stands at the bottom, and a tap outside closes it. A dialog waits for its answer. */
   holds: 'sheet' | 'dialog';
+  title: string;
   onDismiss(): void;
   children: ReactNode;
 }
 
-export function Scrim({ holds, onDismiss, children }: Props): ReactElement {
+export function Scrim({ holds, title, onDismiss, children }: Props): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const dismissals = useContext(DismissStack);
@@ -34,6 +26,14 @@ export function Scrim({ holds, onDismiss, children }: Props): ReactElement {
       dismissals.splice(dismissals.indexOf(entry), 1);
     };
   }, [dismissals]);
+
+  // A phone's screen reader does not get a Modal's label.
+  const isShown = useContext(IsModalShown);
+  useEffect(() => {
+    if (isShown) {
+      AccessibilityInfo.announceForAccessibility(title);
+    }
+  }, [isShown, title]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.scrim]}>

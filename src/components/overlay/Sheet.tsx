@@ -31,7 +31,7 @@ export function Sheet({ title, onDismiss, onBack, children }: Props): ReactEleme
   });
   const dismiss = onDismiss ?? overlay.close;
   return (
-    <Scrim holds="sheet" onDismiss={dismiss}>
+    <Scrim holds="sheet" title={title} onDismiss={dismiss}>
       <Animated.View
         testID="sheet"
         style={[

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import { limitEdit, NOTE_LIMIT, noteLength } from '../../domain/progress/note';
 import { useMarks, useSaveNote } from '../../hooks/queries/marks';
@@ -8,6 +8,7 @@ import { themedStyles, useTheme } from '../../theme/theme';
 import { radius, size, space, typeScale } from '../../theme/tokens';
 import { Footer } from '../layout/Bar';
 import { Loaded } from '../layout/Loaded';
+import { IsModalShown } from '../overlay/OverlayModal';
 import { Sheet } from '../overlay/Sheet';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -23,6 +24,15 @@ export function NoteSheet({ questionId }: { questionId: string }): ReactElement 
   const saveNote = useSaveNote(questionId, stored);
   const [draft = stored, setDraft] = useState<string>();
   const length = noteLength(draft);
+
+  // With autoFocus, which comes before the Modal's window, Android often brings no keyboard.
+  const input = useRef<TextInput>(null);
+  const canFocus = useContext(IsModalShown) && marks.isSuccess;
+  useEffect(() => {
+    if (canFocus) {
+      input.current?.focus();
+    }
+  }, [canFocus]);
 
   async function save(text: string): Promise<void> {
     if (await saveNote(text)) {
@@ -54,9 +64,9 @@ export function NoteSheet({ questionId }: { questionId: string }): ReactElement 
         {() => (
           <>
             <TextInput
+              ref={input}
               testID="note-input"
               multiline
-              autoFocus
               aria-label={t('note.title')}
               placeholder={t('note.placeholder')}
               placeholderTextColor={colors.muted}

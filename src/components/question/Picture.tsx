@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useRuntime } from '../../hooks/runtime';
 import { useTexts } from '../../i18n/texts';
@@ -9,6 +9,7 @@ import { radius, space } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
+import { BankImage, measureImage } from './BankImage';
 
 const USUAL_RATIO = 2;
 /** Of the window's height. */
@@ -19,9 +20,8 @@ function useAspectRatio(dataUrl: string | null): number | null {
   const [measured, setMeasured] = useState<{ dataUrl: string; ratio: number | null }>();
   useEffect(() => {
     if (dataUrl !== null) {
-      Image.getSize(
-        dataUrl,
-        (width, height) => setMeasured({ dataUrl, ratio: width / height }),
+      measureImage(dataUrl).then(
+        ({ width, height }) => setMeasured({ dataUrl, ratio: width / height }),
         () => setMeasured({ dataUrl, ratio: null }),
       );
     }
@@ -53,7 +53,7 @@ export function Picture({ dataUrl }: { dataUrl: string | null }): ReactElement {
       onPress={() => overlay.present({ kind: 'picture', dataUrl, aspectRatio })}
       style={[styles.frame, { maxWidth: height * TALLEST * aspectRatio }]}
     >
-      <Image testID="image" source={{ uri: dataUrl }} style={[styles.picture, { aspectRatio }]} />
+      <BankImage testID="image" dataUrl={dataUrl} style={[styles.picture, { aspectRatio }]} />
       <View style={styles.hint}>
         <Icon name="enlarge" color="ink" size={16} />
       </View>

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Image, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useTexts } from '../../i18n/texts';
 import { useTheme } from '../../theme/theme';
 import { space } from '../../theme/tokens';
 import { Scroll } from '../layout/Scroll';
 import { Sheet } from '../overlay/Sheet';
+import { BankImage } from './BankImage';
 
 /** Of the sheet's width, at most. */
 const ZOOM = 1.8;
@@ -23,11 +24,10 @@ export function PictureSheet({ dataUrl, aspectRatio }: Props): ReactElement {
     <Sheet title={t('question.picture')}>
       <Scroll>
         <ScrollView horizontal persistentScrollbar tabIndex={0}>
-          <Image
+          <BankImage
             testID="enlarged-image"
-            accessible
-            aria-label={t('question.picture')}
-            source={{ uri: dataUrl }}
+            label={t('question.picture')}
+            dataUrl={dataUrl}
             style={{ width, height: width / aspectRatio, backgroundColor: colors.paper }}
           />
         </ScrollView>

@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 import { Dialog } from '../../components/overlay/Dialog';
 import { Button } from '../../components/ui/Button';
 import { ProgressBar } from '../../components/ui/ProgressBar';
+import { Wheel } from '../../components/ui/Spinner';
 import { useRuntime } from '../../hooks/runtime';
 import { useTexts } from '../../i18n/texts';
-import { useTheme } from '../../theme/theme';
 
 export function UpdateDialog(): ReactElement {
   const { t } = useTexts();
   const { update } = useRuntime();
-  const { colors } = useTheme();
   const { kind = 'checking', share = null } = useStore(update, state => state.step) ?? {};
   const title = t(`update.steps.${kind}`);
   return (
     <Dialog icon="update" title={title} onDismiss={update.cancel}>
       {share === null ? (
-        <ActivityIndicator aria-label={title} color={colors.text} />
+        <Wheel label={title} />
       ) : (
         <ProgressBar label={title} share={share} color="success" />
       )}
