@@ -41,7 +41,7 @@
         zoom: var(--font-scale);
       }
       /* A covered screen keeps its size, as on a phone, or its list would measure every row as 0. */
-      [aria-hidden='true'][style*='display: none'] {
+      #root div[style*='display: none'] {
         display: flex !important;
         content-visibility: hidden;
         pointer-events: none;

@@ -62,19 +62,24 @@ export async function readOvertakenQuestions(
   return rows.map(toQuestion);
 }
 
+/** The ids of the provisions whose summary is still the one that the user read. */
+export const READ_IDS = `SELECT v.id FROM provisionReads r CROSS JOIN provisions v
+  ON v.id = r.provisionId AND v.summary = r.summary`;
+
 export async function readReadMarks(db: Database): Promise<Set<string>> {
-  return new Set(await queryIds(db, 'SELECT provisionId AS id FROM provisionReads'));
+  return new Set(await queryIds(db, READ_IDS));
 }
 
-/** A mark keeps the summary that was read, so that an install can tell when it is out of date. */
+/** Those that were read before an update changed their summary. */
+export async function readOutdatedMarks(db: Database): Promise<Set<string>> {
+  return new Set(
+    await queryIds(db, `SELECT provisionId AS id FROM provisionReads EXCEPT ${READ_IDS}`),
+  );
+}
+
+/** A mark keeps the summary that was read, so that a change to it shows. */
 export function setReadMark({ id, summary }: Provision, isRead: boolean, readAt: Instant): Write[] {
   return isRead
     ? putRows('provisionReads', [{ provisionId: id, summary, readAt }])
     : [write('readMarks', 'DELETE FROM provisionReads WHERE provisionId = ?', [id])];
-}
-
-export function clearOutdatedReadMarks(): Write[] {
-  const sql = `DELETE FROM provisionReads
-    WHERE summary <> (SELECT v.summary FROM provisions v WHERE v.id = provisionId)`;
-  return [write('readMarks', sql)];
 }

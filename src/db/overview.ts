@@ -3,6 +3,7 @@ import type { Instant } from '../domain/time';
 import { IS_TOPIC_OFFERED } from './bank';
 import type { Database } from './database';
 import { FAVOURITES } from './favourites';
+import { READ_IDS } from './law';
 import { dueParams, IS_DUE, SEEN } from './mistakes';
 import { firstOf, type Row } from './sql';
 import { readMarkedTickets } from './tickets';
@@ -36,7 +37,7 @@ const LATEST_EXAMS = `SELECT a.rowid AS turn, passed FROM attempts a
   ORDER BY a.rowid DESC LIMIT ${PASSES_TO_BE_READY}`;
 
 const UNREAD = `FROM provisions
-  WHERE mustRead = 1 AND id NOT IN (SELECT provisionId FROM provisionReads)`;
+  WHERE mustRead = 1 AND id NOT IN (${READ_IDS})`;
 
 type Figures = Omit<Overview, 'stages' | 'tickets'>;
 

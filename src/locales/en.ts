@@ -167,6 +167,7 @@ export const en = {
     examWording: 'As a ticket may put it',
     unstarred: 'Star removed',
     lawToday: "Under today's law: {{text}}",
+    extraNumber: 'No. {{label}} · not in the exam',
   },
   streak: {
     entered: 'Added to My Mistakes',
@@ -215,16 +216,15 @@ export const en = {
       right: 'Right answers',
     },
     reread: 'Reread: {{citation}}',
-    workOn_one: 'Only the {{count}} from this quiz',
-    workOn_other: 'Only the {{count}} from this quiz',
     nextRound: 'Next round ({{left}} left)',
     retry: 'Retry',
     home: 'Home',
     notFinished: 'Time ran out before you pressed Finish',
-    left_one: '{{count}} question is left',
-    left_other: '{{count}} questions are left',
+    left_one: '{{count}} question is left unanswered',
+    left_other: '{{count}} questions are left unanswered',
     wholeScore: 'Score with the blanks:',
     showAll: 'Show all questions ({{size}})',
+    workOn: 'Work on these mistakes ({{left}})',
   },
   mistakes: {
     left_one: 'question left',
@@ -322,6 +322,7 @@ export const en = {
     lookFor: 'Look in it for: {{citation}}',
     linkTo: 'The link to {{site}}',
     alsoNear: 'Below are the nearest rules, which lack some of the words.',
+    reread: 'Changed since you read it',
   },
   statistics: {
     range: 'Period',
@@ -344,7 +345,7 @@ export const en = {
     topicChart: 'Bar chart of the figures listed below',
     noAnswers: 'No answers',
     category: 'Category: {{title}}. Each category has statistics of its own.',
-    passLine: 'The dashed line is the pass mark, {{mark}}%',
+    passLine: 'The green line is the pass mark, {{mark}}%',
     studyTopic: "Starts this topic's stage",
     noPassRate: 'Pass rate',
   },
@@ -365,7 +366,7 @@ export const en = {
       label: 'Reset statistics',
       title: 'Reset statistics?',
       message:
-        'The history of your tests will be deleted in all categories. Training progress, My Mistakes, favourites and notes stay.',
+        "The history of your tests and the tickets' marks will be deleted in all categories, so three exams in a row will have to be passed again. Training progress, My Mistakes, favourites and notes stay.",
       done: 'Statistics have been reset',
     },
     mistakes: {
@@ -445,7 +446,6 @@ export const en = {
     exam: {
       title: 'You have learnt every question',
       detail: 'Now pass the exam three times in a row: {{part}} of {{whole}} so far.',
-      readyTitle: 'The theory is done',
       readyDetail: 'An exam a day keeps it fresh until the check.',
       action: 'Take an exam',
     },
@@ -476,6 +476,8 @@ export const en = {
       left: 'Exams or tickets: {{part}} of {{whole}} so far',
       met: 'The last three were passed',
     },
+    passes: 'Passes in a row: {{part}} of {{whole}}',
+    nearlyReady: 'Nearly ready',
   },
   guide: {
     title: 'How the check goes',

@@ -31,7 +31,8 @@ export function TabBar({ activeIndex, navigation }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const styles = useStyles();
   return (
-    <View style={[styles.dock, { bottom: Math.max(bottom, space.md) }]}>
+    <View style={[styles.dock, { paddingBottom: Math.max(bottom, space.md) }]}>
+      <View style={styles.floor} />
       <View role="tablist" style={styles.bar}>
         {TABS.map(([name, icon], index) => {
           const isActive = index === activeIndex;
@@ -63,10 +64,21 @@ export function TabBar({ activeIndex, navigation }: Props): ReactElement {
 const useStyles = themedStyles(({ colors }) => ({
   dock: {
     position: 'absolute',
-    left: space.md,
-    right: space.md,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: space.md,
     alignItems: 'center',
     pointerEvents: 'box-none',
+  },
+  // Keeps scraps of what scrolls under the bar from showing below it.
+  floor: {
+    position: 'absolute',
+    top: '50%',
+    bottom: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.background,
   },
   bar: {
     flexDirection: 'row',

@@ -89,7 +89,7 @@ test('a stage cut short leads with what was answered, and opens every question',
   await app.tap('confirm');
   await expect(app.id(/^result-(lead|left|headline)/)).toHaveText([
     '2 of 3 correct',
-    '3 questions are left',
+    '3 questions are left unanswered',
     '33%',
   ]);
   await app.tap('show-all', 'review-b1');

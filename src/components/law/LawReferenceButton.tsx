@@ -11,6 +11,7 @@ import { Tappable } from '../ui/Tappable';
 interface Props {
   law: LawReference;
   label?: string;
+  detail?: string;
   testID?: string;
   onOpen(law: LawReference): void;
 }
@@ -18,6 +19,7 @@ interface Props {
 export function LawReferenceButton({
   law,
   label,
+  detail,
   testID = 'law-reference',
   onOpen,
 }: Props): ReactElement {
@@ -30,7 +32,7 @@ export function LawReferenceButton({
     >
       {!isCramped && <Icon name="law" />}
       <View style={layout.fill}>
-        <Label label={label ?? cite(law)} detail={law.provision?.title} />
+        <Label label={label ?? cite(law)} detail={detail ?? law.provision?.title} />
       </View>
       <Icon name="forward" />
     </Tappable>

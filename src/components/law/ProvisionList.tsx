@@ -7,7 +7,7 @@ import {
   subdivisionOf,
   type ProvisionInDoc,
 } from '../../domain/law/law';
-import { useLawMistakes, useReadMarks } from '../../hooks/queries/law';
+import { useLawMistakes, useOutdatedMarks, useReadMarks } from '../../hooks/queries/law';
 import { useOpenLaw } from '../../hooks/useOpenLaw';
 import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
@@ -15,16 +15,24 @@ import { List, type ListSlots } from '../layout/List';
 import { Heading } from '../ui/Heading';
 import { Icon } from '../ui/Icon';
 import { LinkCard } from '../ui/LinkCard';
+import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 
 interface RowProps {
   provision: ProvisionInDoc;
   caption: string;
   isRead: boolean;
+  isOutdated: boolean;
   mistakes: number;
 }
 
-function ProvisionRow({ provision, caption, isRead, mistakes }: RowProps): ReactElement {
+function ProvisionRow({
+  provision,
+  caption,
+  isRead,
+  isOutdated,
+  mistakes,
+}: RowProps): ReactElement {
   const { t } = useTexts();
   const openLaw = useOpenLaw();
   return (
@@ -40,6 +48,7 @@ function ProvisionRow({ provision, caption, isRead, mistakes }: RowProps): React
           {t('common.mistakes', { count: mistakes })}
         </Text>
       )}
+      {isOutdated && <Tag kind="highlight">{t('law.reread')}</Tag>}
       {isRead && (
         <View style={layout.tightRow}>
           <Icon name="boxChecked" color="success" size={16} />
@@ -60,6 +69,7 @@ interface Props extends ListSlots {
 
 export function ProvisionList({ provisions, isByArticle = false, ...rest }: Props): ReactElement {
   const readIds = useReadMarks().data;
+  const outdatedIds = useOutdatedMarks().data;
   const mistakes = useLawMistakes('provisionId').data;
 
   function renderItem(provision: ProvisionInDoc, index: number): ReactElement {
@@ -73,6 +83,7 @@ export function ProvisionList({ provisions, isByArticle = false, ...rest }: Prop
           provision={provision}
           caption={isByArticle ? subdivisionOf(provision.citation) : cite(referenceTo(provision))}
           isRead={readIds?.has(provision.id) ?? false}
+          isOutdated={outdatedIds?.has(provision.id) ?? false}
           mistakes={mistakes?.get(provision.id) ?? 0}
         />
       </>

@@ -53,6 +53,8 @@ export function ProvisionText({ provision, library, onOpenLaw }: Props): ReactEl
           key={other.id}
           testID={`related-${other.id}`}
           law={referenceTo(other)}
+          label={other.title}
+          detail={cite(referenceTo(other))}
           onOpen={onOpenLaw}
         />
       ))}

@@ -5,6 +5,9 @@ import { useScrollReset } from '../../hooks/useScrollReset';
 import { space } from '../../theme/tokens';
 import { useContentStyle } from './insets';
 
+/** About a row beyond each edge: every mounted row is redrawn on a keystroke. */
+const DRAW_DISTANCE = 60;
+
 export interface ListSlots {
   header?: ReactElement;
   empty?: ReactElement;
@@ -38,6 +41,7 @@ export function List<Item extends { id: string }>({
       data={items}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => <View style={styles.spaced}>{renderItem(item, index)}</View>}
+      drawDistance={DRAW_DISTANCE}
       initialScrollIndex={firstIndex}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.spaced}

@@ -13,7 +13,8 @@ import { Text } from '../ui/Text';
 interface Props {
   questionId: string;
   options: ShownOption[];
-  rightRef?: Ref<View>;
+  /** Gets the upper of the picked option and the right one. */
+  markedRef?: Ref<View>;
   /** Left out once the verdict is shown. */
   onPick?(index: number): void;
 }
@@ -35,9 +36,10 @@ function verdictOn({ isCorrect, isChosen }: ShownOption, t: TFunction): Verdict 
   return isChosen ? { icon: 'wrong', color: 'danger', word: t('question.yourAnswer') } : null;
 }
 
-export function Options({ questionId, options, rightRef, onPick }: Props): ReactElement {
+export function Options({ questionId, options, markedRef, onPick }: Props): ReactElement {
   const { t } = useTexts();
   const styles = useStyles();
+  const firstMarked = options.find(option => option.isChosen || option.isCorrect);
   return (
     <View role="radiogroup" aria-label={t('question.options')} style={layout.stack}>
       {options.map((option, place) => {
@@ -45,7 +47,7 @@ export function Options({ questionId, options, rightRef, onPick }: Props): React
         return (
           <TappableCard
             key={place}
-            ref={option.isCorrect ? rightRef : undefined}
+            ref={option === firstMarked ? markedRef : undefined}
             subject={questionId}
             role="radio"
             aria-checked={option.isChosen}

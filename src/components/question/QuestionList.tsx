@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import type { ListedQuestion } from '../../domain/bank/question';
+import { idsOf } from '../../domain/lists';
 import { UNSEEN } from '../../domain/progress/progress';
 import { useMarks, useSetStar } from '../../hooks/queries/marks';
 import { useStandings } from '../../hooks/queries/progress';
+import { useTopics } from '../../hooks/queries/topics';
 import { useOpenQuestion } from '../../hooks/useOpenQuestion';
 import { List, type ListSlots } from '../layout/List';
 import { QuestionRow } from './QuestionRow';
@@ -23,6 +25,7 @@ export function QuestionList({
 }: Props): ReactElement {
   const marks = useMarks().data;
   const standings = useStandings().data;
+  const extraIds = idsOf(useTopics().data?.filter(topic => topic.extra) ?? []);
   const setStar = useSetStar(isKeptByStars);
   const open = useOpenQuestion(questions);
   return (
@@ -33,6 +36,7 @@ export function QuestionList({
         <QuestionRow
           question={question}
           standing={standings?.get(question.id) ?? UNSEEN}
+          isBeyondExam={extraIds.includes(question.topicId)}
           isStarred={marks?.starredIds.has(question.id) ?? false}
           note={marks?.notes.get(question.id)}
           showsAnswer={showsAnswers}

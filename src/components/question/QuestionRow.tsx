@@ -15,6 +15,7 @@ import { StarButton } from './StarButton';
 interface Props {
   question: ListedQuestion;
   standing: Standing;
+  isBeyondExam: boolean;
   isStarred: boolean;
   note: string | undefined;
   showsAnswer: boolean;
@@ -23,15 +24,17 @@ interface Props {
 }
 
 export function QuestionRow(props: Props): ReactElement {
-  const { question, standing, isStarred, note, showsAnswer, onOpen, onStar } = props;
+  const { question, standing, isBeyondExam, isStarred, note, showsAnswer, onOpen, onStar } = props;
   const { t } = useTexts();
   const { id } = question;
   return (
     <View testID={`question-${id}`}>
       <TappableCard subject={id} onPress={() => onOpen(id)}>
         <View style={[layout.tightRow, styles.number]}>
-          <Text variant="tag" color="muted">
-            {t('question.number', { label: labelOf(question) })}
+          <Text variant="tag" color="muted" style={layout.shrink}>
+            {t(isBeyondExam ? 'question.extraNumber' : 'question.number', {
+              label: labelOf(question),
+            })}
           </Text>
           <ProgressMark progress={standing} size={16} />
         </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Readiness } from '../../domain/progress/readiness';
+import { PASSES_TO_BE_READY, type Readiness } from '../../domain/progress/readiness';
 import { useTexts } from '../../i18n/texts';
 import type { ColorName } from '../../theme/colors';
 import { layout } from '../../theme/layout';
@@ -35,12 +35,16 @@ export function ReadinessBar({ readiness, isOnBanner = false }: Props): ReactEle
 /** The bar under its name and figure, for a card that leads to the whole of it. */
 export function ReadinessLine({ readiness, isOnBanner = false }: Props): ReactElement {
   const { t } = useTexts();
+  // A full bar must not pass for readiness.
+  const lacksOnlyPasses = readiness.known === readiness.total && !readiness.isReady;
   const color = isOnBanner ? 'onBanner' : 'text';
   return (
     <>
       <View style={layout.spread}>
         <Text variant="label" color={color} style={layout.shrink}>
-          {t(readiness.isReady ? 'readiness.ready' : 'readiness.title')}
+          {lacksOnlyPasses
+            ? t('readiness.passes', { part: readiness.passes, whole: PASSES_TO_BE_READY })
+            : t('readiness.title')}
         </Text>
         <View style={styles.figure}>
           <Text testID="readiness-figure" variant="small" color={color}>

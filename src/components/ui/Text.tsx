@@ -29,10 +29,7 @@ export function Text({
   children,
   ...rest
 }: TextStyling): ReactElement {
-  const theme = useTheme();
-  const letterWidth =
-    fittedSize(typeScale[variant].fontSize, theme) * theme.fontScale * LETTER_WIDTH;
-  const lineLetters = (theme.columnWidth - AROUND_TEXT) / letterWidth;
+  const typeset = useTypesetter(variant);
   return (
     <NativeText
       {...rest}
@@ -40,11 +37,17 @@ export function Text({
       android_hyphenationFrequency="normal"
       style={[useVariants()[variant], useInks()[color], style]}
     >
-      {typeof children === 'string' && !isVerbatim
-        ? hyphenate(bindNumbers(children), lineLetters)
-        : children}
+      {typeof children === 'string' && !isVerbatim ? typeset(children) : children}
     </NativeText>
   );
+}
+
+/** Binds numbers to their units, and lets a word that no line can hold break with a hyphen. */
+export function useTypesetter(variant: TextVariant): (text: string) => string {
+  const theme = useTheme();
+  const letterWidth =
+    fittedSize(typeScale[variant].fontSize, theme) * theme.fontScale * LETTER_WIDTH;
+  return text => hyphenate(bindNumbers(text), (theme.columnWidth - AROUND_TEXT) / letterWidth);
 }
 
 function fittedSize(fontSize: number, { isCramped, fontScale, columnWidth }: Theme): number {

@@ -6,7 +6,6 @@ import { SHORT_ROUND } from './mistakes';
 import {
   examStages,
   isUnfinished,
-  readinessOf,
   unseenIn,
   type MarkedTicket,
   type Overview,
@@ -20,7 +19,7 @@ export type NextStep =
   | { kind: 'stage'; request: QuizRequest; stage: Stage; number: number; isFirstEver: boolean }
   | { kind: 'ticket'; request: QuizRequest; number: number; passed: number; total: number }
   | { kind: 'reading'; provisionId: string; count: number }
-  | { kind: 'exam'; request: QuizRequest; isReady: boolean; passes: number };
+  | { kind: 'exam'; request: QuizRequest };
 
 function repairStep({ stages }: Overview): NextStep | undefined {
   const [due, count] = [sumOf(stages, 'dueRechecks'), sumOf(stages, 'mistakes')];
@@ -80,7 +79,7 @@ export function nextStepOf(overview: Overview, paused: Attempt | null): NextStep
   if (paused) {
     return { kind: 'resume', attempt: paused };
   }
-  const { isReady } = readinessOf(overview);
+
   return (
     repairStep(overview) ??
     stageStep(overview) ??
@@ -88,8 +87,6 @@ export function nextStepOf(overview: Overview, paused: Attempt | null): NextStep
     readingStep(overview) ?? {
       kind: 'exam',
       request: { kind: 'exam' },
-      isReady,
-      passes: overview.passesInARow,
     }
   );
 }

@@ -40,7 +40,10 @@ export interface Readiness {
   shaky: number;
   unseen: number;
   conditions: Record<'seen' | 'firm' | 'passed', boolean>;
+  passes: number;
   isReady: boolean;
+  /** Whether nothing but due re-checks is in the way. */
+  isNearlyReady: boolean;
 }
 
 export function examStages(stages: Stage[]): Stage[] {
@@ -69,6 +72,8 @@ export function readinessOf({ stages, passesInARow }: Overview): Readiness {
     shaky,
     unseen,
     conditions,
+    passes: passesInARow,
+    isNearlyReady: conditions.seen && conditions.passed && shaky === sumOf(pool, 'dueRechecks'),
     isReady: Object.values(conditions).every(Boolean),
   };
 }

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import {
   readLawLibrary,
+  readOutdatedMarks,
   readOvertakenQuestions,
   readProvisionQuestions,
   readReadMarks,
@@ -53,4 +54,12 @@ export function useReadMarks(): UseQueryResult<Set<string>> {
 export function useSetReadMark(provision: Provision): (isRead: boolean) => Promise<boolean> {
   const commit = useWrite();
   return isRead => commit(now => setReadMark(provision, isRead, now));
+}
+
+export function useOutdatedMarks(): UseQueryResult<Set<string>> {
+  return useRead({
+    key: ['outdatedMarks'],
+    dependsOn: ['readMarks'],
+    run: ({ db }) => readOutdatedMarks(db),
+  });
 }

@@ -3,15 +3,13 @@ import { Footer } from '../../components/layout/Bar';
 import { Loaded } from '../../components/layout/Loaded';
 import { Screen } from '../../components/layout/Screen';
 import { Scroll } from '../../components/layout/Scroll';
+import { GuideRow } from '../../components/study/GuideRow';
 import { ResumeBar } from '../../components/study/ResumeBar';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Figures } from '../../components/ui/Figures';
-import { LinkRow } from '../../components/ui/LinkRow';
 import { Notice } from '../../components/ui/Notice';
-import { useGuide } from '../../hooks/queries/guide';
 import { useOverview } from '../../hooks/queries/overview';
-import { useStack } from '../../hooks/routes';
 import { useBank } from '../../hooks/runtime';
 import { useStartQuiz } from '../../hooks/useStartQuiz';
 import { useTexts } from '../../i18n/texts';
@@ -45,9 +43,9 @@ function Rules(): ReactElement {
 export function ExamSetupScreen(): ReactElement {
   const { t } = useTexts();
   const { examNote } = useBank();
-  const stack = useStack();
+
   const startQuiz = useStartQuiz('replace');
-  const hasGuide = Boolean(useGuide().data?.length);
+
   return (
     <Screen title={t('modes.exam')}>
       <ResumeBar mode="exam" />
@@ -57,15 +55,7 @@ export function ExamSetupScreen(): ReactElement {
             <Rules />
             <ReadinessCard overview={overview} />
             {overview.tickets.length > 0 && <Tickets tickets={overview.tickets} />}
-            {hasGuide && (
-              <LinkRow
-                testID="open-guide"
-                icon="guide"
-                label={t('guide.title')}
-                detail={t('guide.detail')}
-                onPress={() => stack.navigate('Guide')}
-              />
-            )}
+            <GuideRow />
             <Notice icon="exam">{t('exam.clock')}</Notice>
             {examNote !== null && <Notice icon="info">{examNote}</Notice>}
           </Scroll>

@@ -96,7 +96,11 @@ export function ReadinessCard({ overview }: { overview: Overview }): ReactElemen
           color={readiness.isReady ? 'success' : 'text'}
           style={layout.shrink}
         >
-          {t(readiness.isReady ? 'readiness.ready' : 'readiness.notReady')}
+          {t(
+            readiness.isReady
+              ? 'readiness.ready'
+              : `readiness.${readiness.isNearlyReady ? 'nearlyReady' : 'notReady'}`,
+          )}
         </Text>
         <Text testID="readiness-figure" variant="small" color="muted">
           {t('common.outOf', { part: readiness.known, whole: readiness.total })}

@@ -6,14 +6,22 @@ import { Banner } from '../../components/ui/Banner';
 import { Tappable } from '../../components/ui/Tappable';
 import { Text } from '../../components/ui/Text';
 import { nextStepOf, type NextStep } from '../../domain/progress/nextStep';
-import { PASSES_TO_BE_READY, readinessOf, type Overview } from '../../domain/progress/readiness';
+import {
+  PASSES_TO_BE_READY,
+  readinessOf,
+  type Overview,
+  type Readiness,
+} from '../../domain/progress/readiness';
 import { nameOf } from '../../hooks/attemptTexts';
 import { useStack } from '../../hooks/routes';
 import { useBank, usePausedAttempt } from '../../hooks/runtime';
 import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 
-function useStepTexts(step: NextStep): [title: string, detail: string] {
+function useStepTexts(
+  step: NextStep,
+  { isReady, passes }: Readiness,
+): [title: string, detail: string] {
   const { t } = useTexts();
   const { categories } = useBank();
   switch (step.kind) {
@@ -49,23 +57,25 @@ function useStepTexts(step: NextStep): [title: string, detail: string] {
     case 'reading':
       return [t('step.reading.title'), t('step.reading.detail', { count: step.count })];
     case 'exam':
-      return step.isReady
-        ? [t('step.exam.readyTitle'), t('step.exam.readyDetail')]
-        : [
-            t('step.exam.title'),
-            t('step.exam.detail', { part: step.passes, whole: PASSES_TO_BE_READY }),
-          ];
+      return [
+        t('step.exam.title'),
+        isReady
+          ? t('step.exam.readyDetail')
+          : t('step.exam.detail', { part: passes, whole: PASSES_TO_BE_READY }),
+      ];
   }
 }
 
 export function StepBanner({ overview }: { overview: Overview }): ReactElement {
   const stack = useStack();
   const step = nextStepOf(overview, usePausedAttempt());
-  const [title, detail] = useStepTexts(step);
+  const { t } = useTexts();
+  const readiness = readinessOf(overview);
+  const [title, detail] = useStepTexts(step, readiness);
   return (
     <Banner>
       <Text role="heading" variant="heading" color="onBanner">
-        {title}
+        {readiness.isReady && step.kind !== 'resume' ? t('readiness.ready') : title}
       </Text>
       <Text variant="small" color="onBannerMuted">
         {detail}
@@ -76,7 +86,7 @@ export function StepBanner({ overview }: { overview: Overview }): ReactElement {
         onPress={() => stack.navigate('ExamSetup')}
         style={styles.readiness}
       >
-        <ReadinessLine readiness={readinessOf(overview)} isOnBanner />
+        <ReadinessLine readiness={readiness} isOnBanner />
       </Tappable>
     </Banner>
   );

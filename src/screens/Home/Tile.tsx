@@ -55,11 +55,11 @@ const useStyles = themedStyles(({ isCramped }) => ({
     : {
         flexBasis: '28%',
         flexGrow: 1,
-        minHeight: 108,
+        minHeight: 96,
         alignItems: 'center',
         gap: 6,
         paddingHorizontal: 2,
-        paddingTop: space.md,
+        paddingTop: space.gap,
         paddingBottom: space.sm,
       },
   words: { flexShrink: 1, flexGrow: isCramped ? 1 : 0, maxWidth: '100%' },

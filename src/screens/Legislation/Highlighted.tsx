@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText } from 'react-native';
-import { Text, type TextStyling } from '../../components/ui/Text';
+import { Text, useTypesetter, type TextStyling } from '../../components/ui/Text';
 import { runsOf } from '../../domain/search/highlight';
 import type { QueryWord } from '../../domain/search/query';
 import { themedStyles } from '../../theme/theme';
-import { bindNumbers } from '../../utils/typeset';
+import type { TextVariant } from '../../theme/tokens';
 
 interface Props extends Omit<TextStyling, 'children'> {
+  variant: TextVariant;
   words: QueryWord[];
   children: string;
 }
@@ -14,11 +15,12 @@ interface Props extends Omit<TextStyling, 'children'> {
 /** Text in which the words that a search found stand out. */
 export function Highlighted({ words, children, ...rest }: Props): ReactElement {
   const styles = useStyles();
+  const typeset = useTypesetter(rest.variant);
   return (
     <Text {...rest}>
       {words.length === 0
         ? children
-        : runsOf(bindNumbers(children), words).map(({ text, isMatch }, index) =>
+        : runsOf(typeset(children), words).map(({ text, isMatch }, index) =>
             isMatch ? (
               <NativeText key={index} testID="match" style={styles.match}>
                 {text}

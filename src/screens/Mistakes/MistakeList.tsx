@@ -14,9 +14,9 @@ import { useOverview } from '../../hooks/queries/overview';
 import { useOpenQuestion } from '../../hooks/useOpenQuestion';
 import { useStartQuiz } from '../../hooks/useStartQuiz';
 import { useTexts } from '../../i18n/texts';
-import { AllClear } from './AllClear';
 import { GroupHeading } from './GroupHeading';
 import { MistakeRow } from './MistakeRow';
+import { NoMistakes } from './NoMistakes';
 import { RecheckRow } from './RecheckRow';
 import { RoundCard } from './RoundCard';
 import { UndoBar } from './UndoBar';
@@ -51,18 +51,16 @@ export function MistakeList({ book }: { book: MistakeBook }): ReactElement {
     label: t(`mistakes.views.${value}`),
     testID: `view-${value}`,
   }));
-  const header = (
-    <>
-      {due > 0 && <RecheckRow due={due} />}
-      {listed.length > 0 && (
-        <>
-          <RoundCard count={listed.length} onStart={startRound} />
-          <Chips label={t('modes.mistakes')} chips={chips} chosen={view} onChoose={setView} />
-        </>
-      )}
-      {overview && listed.length + due === 0 && <AllClear overview={overview} />}
-    </>
-  );
+  const header =
+    listed.length > 0 ? (
+      <>
+        {due > 0 && <RecheckRow due={due} />}
+        <RoundCard count={listed.length} onStart={startRound} />
+        <Chips label={t('modes.mistakes')} chips={chips} chosen={view} onChoose={setView} />
+      </>
+    ) : (
+      overview && <NoMistakes overview={overview} />
+    );
   return (
     <>
       <List items={listed} renderItem={renderItem} header={header} />

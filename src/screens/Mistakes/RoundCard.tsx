@@ -17,14 +17,16 @@ export function RoundCard({ count, onStart }: Props): ReactElement {
   const { t } = useTexts();
   return (
     <Card testID="round-card" style={layout.stack}>
-      <View accessible style={layout.row}>
-        <Text variant="display">{count}</Text>
-        <View style={layout.fill}>
-          <Text variant="label">{t('mistakes.left', { count })}</Text>
-          <Text variant="caption" color="muted">
-            {t('mistakes.rule')}
+      <View accessible>
+        <View style={layout.tightRow}>
+          <Text variant="title">{count}</Text>
+          <Text variant="strong" style={layout.fill}>
+            {t('mistakes.left', { count })}
           </Text>
         </View>
+        <Text variant="caption" color="muted">
+          {t('mistakes.rule')}
+        </Text>
       </View>
       <Button testID="start" label={t('mistakes.start')} onPress={() => onStart({ by: 'all' })} />
       {count > SHORT_ROUND && (

@@ -50,7 +50,7 @@ export function QuizQuestion({ question }: { question: FullQuestion }): ReactEle
   const wording = wordingIn(attempt, id);
   const isStudy = isStudyMode(attempt.mode);
   const revealed = isStudy ? attempt.answers.get(id) : undefined;
-  const { scrolling, frameRef, rightRef, verdictRef, isRightHidden, expectVerdict, showVerdict } =
+  const { scrolling, frameRef, markedRef, verdictRef, isRightHidden, expectVerdict, showVerdict } =
     useVerdictInSight(id);
   useAnnouncement(wordingOf(question, wording).text);
   useReadAhead(attempt, revealed !== undefined);
@@ -71,7 +71,7 @@ export function QuizQuestion({ question }: { question: FullQuestion }): ReactEle
         <Options
           questionId={id}
           options={optionsInAttempt(question, attempt)}
-          rightRef={revealed && rightRef}
+          markedRef={revealed && markedRef}
           onPick={revealed ? undefined : pick}
         />
         {revealed && (

@@ -5,6 +5,7 @@ import { MarkButtons } from '../../components/question/MarkButtons';
 import { currentIdOf } from '../../domain/quiz/attempt';
 import { useQuestion } from '../../hooks/queries/questions';
 import { useTexts } from '../../i18n/texts';
+import { useTheme } from '../../theme/theme';
 import { QuestionMap } from './QuestionMap';
 import { QuizFooter } from './QuizFooter';
 import { QuizQuestion } from './QuizQuestion';
@@ -15,7 +16,7 @@ import { useQuizExit } from './useQuizExit';
 function Position(): string {
   const { t } = useTexts();
   return t(
-    'quiz.title',
+    useTheme().isCramped ? 'common.outOf' : 'quiz.title',
     useAttempt(({ position, total }) => ({ part: position + 1, whole: total })),
   );
 }

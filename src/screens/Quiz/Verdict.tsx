@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { StreakDots } from '../../components/question/StreakDots';
+import { WrongPick } from '../../components/question/WrongPick';
 import { Aside } from '../../components/ui/Aside';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
@@ -63,6 +64,7 @@ export function Verdict({ answer, rightText, repeatsRight }: Props): ReactElemen
           {rightText}
         </Aside>
       )}
+      {repeatsRight && !answer.isCorrect && <WrongPick text={answer.chosenText} />}
       {consequence !== null && <Text variant="label">{consequence}</Text>}
     </View>
   );

@@ -14,9 +14,9 @@ const VERDICT_HEIGHT = 150;
 
 type ViewRef = RefObject<View | null>;
 
-interface VerdictInSight extends Record<'frameRef' | 'rightRef' | 'verdictRef', ViewRef> {
+interface VerdictInSight extends Record<'frameRef' | 'markedRef' | 'verdictRef', ViewRef> {
   scrolling: Scrolling<ScrollView>;
-  /** Whether the right option had to scroll away, so that the verdict must repeat it. */
+  /** Whether the pick or the right option had to scroll away, so that the verdict repeats them. */
   isRightHidden: boolean;
   /** Only a fresh pick scrolls. A question that is opened again starts at its top. */
   expectVerdict(): void;
@@ -33,7 +33,7 @@ function measure(view: ViewRef): Promise<{ top: number; height: number }> {
 export function useVerdictInSight(questionId: string): VerdictInSight {
   const { fontScale } = useTheme();
   const frameRef = useRef<View>(null);
-  const rightRef = useRef<View>(null);
+  const markedRef = useRef<View>(null);
   const verdictRef = useRef<View>(null);
   const [hiddenId, setHiddenId] = useState<string>();
   const isExpected = useRef(false);
@@ -46,16 +46,18 @@ export function useVerdictInSight(questionId: string): VerdictInSight {
 
   async function showVerdict({ nativeEvent }: LayoutChangeEvent): Promise<void> {
     const { y, height } = nativeEvent.layout;
-    const [frame, right, verdict, isStill] = await Promise.all([
+    const [frame, marked, verdict, isStill] = await Promise.all([
       measure(frameRef),
-      measure(rightRef),
+      measure(markedRef),
       measure(verdictRef),
       AccessibilityInfo.isReduceMotionEnabled(),
     ]);
-    const reach = verdict.top - right.top;
+    const reach = verdict.top - marked.top;
     const canStay = reach + VERDICT_HEIGHT * fontScale <= frame.height;
     setHiddenId(canStay ? undefined : questionId);
     if (isExpected.current) {
+      // A verdict that has yet to grow by the repeated answer is laid out once more.
+      isExpected.current = !canStay && hiddenId !== questionId;
       const furthest = y - (canStay ? reach : 0) - space.xs;
       const toItsEnd = y + height + space.md - frame.height;
       scrolling.ref.current?.scrollTo({
@@ -68,7 +70,7 @@ export function useVerdictInSight(questionId: string): VerdictInSight {
   return {
     scrolling,
     frameRef,
-    rightRef,
+    markedRef,
     verdictRef,
     isRightHidden: hiddenId === questionId,
     expectVerdict() {

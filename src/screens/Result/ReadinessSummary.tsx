@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReadinessLine } from '../../components/study/ReadinessBar';
 import { TappableCard } from '../../components/ui/Card';
+import { Disc } from '../../components/ui/Disc';
 import { Text } from '../../components/ui/Text';
 import type { Readiness } from '../../domain/progress/readiness';
 import { useStack } from '../../hooks/routes';
@@ -22,6 +23,14 @@ export function ReadinessSummary({ readiness }: { readiness: Readiness }): React
   const stack = useStack();
   return (
     <TappableCard testID="open-readiness" onPress={() => stack.navigate('ExamSetup')}>
+      {readiness.isReady && (
+        <View style={layout.row}>
+          <Disc icon="celebrate" />
+          <Text variant="header" color="success" style={layout.fill}>
+            {t('readiness.ready')}
+          </Text>
+        </View>
+      )}
       <ReadinessLine readiness={readiness} />
       <View style={layout.spread}>
         {LEGEND.map(([part, color]) => (

@@ -3,50 +3,57 @@ import { Footer } from '../../components/layout/Bar';
 import { StepButton } from '../../components/study/StepButton';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
-import { nextStepOf } from '../../domain/progress/nextStep';
-import type { Overview } from '../../domain/progress/readiness';
+import type { NextStep } from '../../domain/progress/nextStep';
 import { retryRequest } from '../../domain/quiz/attempt';
 import { roundOver } from '../../domain/quiz/quizRequest';
 import { mistakesLeftBy, type AttemptResult } from '../../domain/quiz/result';
 import { useStack } from '../../hooks/routes';
-import { usePausedAttempt } from '../../hooks/runtime';
 import { useStartQuiz } from '../../hooks/useStartQuiz';
 import { useTexts } from '../../i18n/texts';
 
 interface Props {
   result: AttemptResult;
-  overview: Overview;
+  step: NextStep;
 }
 
-export function ResultActions({ result, overview }: Props): ReactElement {
+/** Whether the next step is exactly this attempt's mistakes, so that one button serves for both. */
+export function isOwnStep({ result, step }: Props): boolean {
+  return step.kind === 'mistakes' && step.count === mistakesLeftBy(result).length;
+}
+
+export function OwnMistakesButton({ result, step }: Props): ReactElement {
+  const { t } = useTexts();
+  const startQuiz = useStartQuiz('replace');
+  const ids = mistakesLeftBy(result);
+  const isRound = result.attempt.mode === 'mistakes';
+  const isMain = isOwnStep({ result, step });
+  return (
+    <Button
+      testID={isRound ? 'next-round' : 'work-on-mistakes'}
+      kind={isMain ? 'primary' : 'secondary'}
+      label={
+        isMain && !isRound
+          ? t('step.mistakes.action', { count: ids.length })
+          : t(isRound ? 'result.nextRound' : 'result.workOn', { left: ids.length })
+      }
+      onPress={() => startQuiz(roundOver(ids))}
+    />
+  );
+}
+
+export function ResultActions({ result, step }: Props): ReactElement {
   const { t } = useTexts();
   const stack = useStack();
   const startQuiz = useStartQuiz('replace');
-  const step = nextStepOf(overview, usePausedAttempt());
-  const isRound = result.attempt.mode === 'mistakes';
-  const ownIds = mistakesLeftBy(result);
-  // Where the next step is exactly this attempt's mistakes, one button serves for both.
-  const isOwnStep = step.kind === 'mistakes' && step.count === ownIds.length;
-
   return (
     <Footer>
-      {!isOwnStep && (
+      {isOwnStep({ result, step }) ? (
+        <OwnMistakesButton result={result} step={step} />
+      ) : (
         <StepButton
           step={step}
           how="replace"
           testID={step.kind === 'mistakes' ? 'other-mistakes' : undefined}
-        />
-      )}
-      {ownIds.length > 0 && (
-        <Button
-          testID={isRound ? 'next-round' : 'work-on-mistakes'}
-          kind={isOwnStep ? 'primary' : 'secondary'}
-          label={
-            isRound
-              ? t('result.nextRound', { left: ownIds.length })
-              : t(isOwnStep ? 'step.mistakes.action' : 'result.workOn', { count: ownIds.length })
-          }
-          onPress={() => startQuiz(roundOver(ownIds))}
         />
       )}
       <ButtonRow>
@@ -56,7 +63,7 @@ export function ResultActions({ result, overview }: Props): ReactElement {
           label={t('result.home')}
           onPress={() => stack.popTo('Tabs', { screen: 'Home' })}
         />
-        {!isRound && (
+        {result.attempt.mode !== 'mistakes' && (
           <Button
             testID="retry"
             kind="secondary"

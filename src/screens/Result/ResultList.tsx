@@ -4,9 +4,11 @@ import { List } from '../../components/layout/List';
 import { Heading } from '../../components/ui/Heading';
 import { LinkRow } from '../../components/ui/LinkRow';
 import { cite, type LawReference } from '../../domain/law/law';
+import type { NextStep } from '../../domain/progress/nextStep';
 import type { Readiness } from '../../domain/progress/readiness';
 import {
   lawToReread,
+  mistakesLeftBy,
   sectionsOf,
   type AskedQuestion,
   type AttemptResult,
@@ -17,6 +19,7 @@ import { useStack } from '../../hooks/routes';
 import { useOpenLaw } from '../../hooks/useOpenLaw';
 import { useTexts } from '../../i18n/texts';
 import { ReadinessSummary } from './ReadinessSummary';
+import { isOwnStep, OwnMistakesButton } from './ResultActions';
 import { ResultRow } from './ResultRow';
 import { ScoreCard } from './ScoreCard';
 
@@ -24,7 +27,7 @@ type Item = { id: string } & (
   | { kind: 'heading'; outcome: Outcome }
   | { kind: 'question'; question: AskedQuestion }
   | { kind: 'law'; law: LawReference }
-  | { kind: 'showAll' }
+  | { kind: 'ownMistakes' | 'showAll' }
 );
 
 function itemsOf({ outcome, questions }: ResultSection, isRound: boolean): Item[] {
@@ -42,10 +45,11 @@ function itemsOf({ outcome, questions }: ResultSection, isRound: boolean): Item[
 
 interface Props {
   result: AttemptResult;
+  step: NextStep;
   readiness: Readiness;
 }
 
-export function ResultList({ result, readiness }: Props): ReactElement {
+export function ResultList({ result, step, readiness }: Props): ReactElement {
   const { t } = useTexts();
   const stack = useStack();
   const openLaw = useOpenLaw();
@@ -53,8 +57,16 @@ export function ResultList({ result, readiness }: Props): ReactElement {
   const isRound = attempt.mode === 'mistakes';
   const [isWhole, setWhole] = useState(() => sectionsOf(result, false).length === 0);
   const sections = sectionsOf(result, isWhole);
-  const hasMore = sections.flatMap(({ questions }) => questions).length < attempt.total;
-  const items = sections.flatMap(section => itemsOf(section, isRound));
+  const isOffered = {
+    ownMistakes: mistakesLeftBy(result).length > 0 && !isOwnStep({ result, step }),
+    showAll: sections.flatMap(({ questions }) => questions).length < attempt.total,
+  };
+  const items = [
+    ...sections.flatMap(section => itemsOf(section, isRound)),
+    ...(['ownMistakes', 'showAll'] as const).flatMap(kind =>
+      isOffered[kind] ? { id: kind, kind } : [],
+    ),
+  ];
 
   function renderItem(item: Item): ReactElement {
     switch (item.kind) {
@@ -86,6 +98,8 @@ export function ResultList({ result, readiness }: Props): ReactElement {
             onOpen={openLaw}
           />
         );
+      case 'ownMistakes':
+        return <OwnMistakesButton result={result} step={step} />;
       case 'showAll':
         return (
           <LinkRow
@@ -100,7 +114,7 @@ export function ResultList({ result, readiness }: Props): ReactElement {
 
   return (
     <List
-      items={hasMore ? [...items, { id: 'show-all', kind: 'showAll' }] : items}
+      items={items}
       renderItem={renderItem}
       header={
         <>

@@ -5,7 +5,7 @@ import { dumpTables } from '../../../test/support/tables';
 import realBank from '../../assets/bank.json';
 import { readFavourites, setStar } from '../../db/favourites';
 import { readFullQuestion } from '../../db/fullQuestion';
-import { readReadMarks, setReadMark } from '../../db/law';
+import { readOutdatedMarks, readReadMarks, setReadMark } from '../../db/law';
 import { saveNote } from '../../db/notes';
 import { readArchive } from '../../db/questions';
 import { readStatistics } from '../../db/statistics';
@@ -93,7 +93,7 @@ describe.each(ENGINES)('on %s', (_, open) => {
     expect(await readFullQuestion(phone.db, 's1')).toMatchObject({ retired: true, image: picture });
   });
 
-  test('only a changed summary clears a read mark', async () => {
+  test('only a changed summary outdates a read mark', async () => {
     const [storage, use] = first.provisions;
     await install(
       edited(
@@ -108,6 +108,7 @@ describe.each(ENGINES)('on %s', (_, open) => {
       ),
     );
     expect(await readReadMarks(phone.db)).toEqual(new Set(['storage']));
+    expect(await readOutdatedMarks(phone.db)).toEqual(new Set(['use']));
   });
 
   test('a paused attempt whose question changes is abandoned and counted by the old key', async () => {

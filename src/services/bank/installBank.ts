@@ -2,7 +2,6 @@ import { readAttemptInProgress } from '../../db/attempts';
 import { readInstalledBank } from '../../db/bank';
 import { replaceContent } from '../../db/bankContent';
 import type { Database, Write } from '../../db/database';
-import { clearOutdatedReadMarks } from '../../db/law';
 import { learnAfresh } from '../../db/progress';
 import { readStoredQuestions } from '../../db/questions';
 import { diffQuestions, isRevised, type Change } from '../../domain/bank/diff';
@@ -84,7 +83,6 @@ export function installBank(
         ...abandonment,
         ...replaceContent(bank, { checksum, installedAt: now }),
         ...learnAfresh(pairs.filter(isRevised).map(({ after }) => after.id)),
-        ...clearOutdatedReadMarks(),
       ],
       onProgress,
     );

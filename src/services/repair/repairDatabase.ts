@@ -1,4 +1,3 @@
-import { readReadMarks } from '../../db/law';
 import { prepareDatabase } from '../../db/open';
 import {
   abandonPlanless,
@@ -75,11 +74,8 @@ export async function repairDatabase(
   const isBankWhole = receipts.isWhole && areWhole(CONTENT_TABLES);
   await fillTable(fresh, 'bankVersions', isBankWhole ? downloads : []);
   await db.batch(abandonPlanless());
-  const readMarks = await readReadMarks(db);
+
   const { hasAbandonedAttempt } = await installBundledBank(db, services, () => {});
-  if ((await readReadMarks(db)).size < readMarks.size) {
-    broken.add('provisionReads');
-  }
 
   const isLost: Record<Loss, boolean> = {
     ...mapValues(USER_TABLES, tables => !areWhole(tables)),
