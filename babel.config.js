@@ -1,8 +1,9 @@
 const { version: runtimeVersion } = require('@babel/runtime/package.json');
 
-// The files through which the libraries on the way to Home re-export all that they have.
-const BARRELS =
-  /node_modules.(@react-navigation|@tanstack|react-i18next|react-native-(screens|svg))\b.*[\\/](index|elements|ReactNativeSVG)\.[jt]sx?$/;
+// The names of the files through which libraries re-export all that they have.
+const BARRELS = /node_modules.*[\\/](index|exports|browser|elements|ReactNativeSVG)\.[jt]sx?$/;
+
+const isPhoneBundle = caller => ['android', 'ios'].includes(caller?.platform);
 
 const preset = options => [
   'module:@react-native/babel-preset',
@@ -17,9 +18,9 @@ module.exports = api => ({
   ],
   overrides: [
     {
-      // Metro loads a re-export at once. Babel can defer it, at too high a cost in code for all files.
+      // Metro loads a re-export at once. Babel defers it, but would add 1 MB if given every file.
       test: BARRELS,
-      presets: [preset({ lazyImportExportTransform: () => true })],
+      presets: api.caller(isPhoneBundle) ? [preset({ lazyImportExportTransform: () => true })] : [],
     },
     {
       test: /App\.tsx$|src.(components|hooks|i18n|navigation|screens|theme)\b/,
