@@ -6,8 +6,13 @@ import initSqlJs from 'sql.js';
 import oldSqlJs from 'sql.js-3.11';
 import { createDevice, nativeModulesOf } from './native/device';
 
-export let device;
+const engine = {};
+export const device = createDevice(Platform.OS, engine);
 let warnings;
+
+Object.assign(NativeModules, nativeModulesOf(device, global));
+// React Native sets it at start-up. Without it, React Navigation's callbacks go stale.
+global.navigator = { product: 'ReactNative' };
 
 /** The library remembers its connections, which the death of the process would make it forget. */
 export async function closeDatabases() {
@@ -17,10 +22,7 @@ export async function closeDatabases() {
 }
 
 beforeAll(async () => {
-  device = createDevice(Platform.OS, Platform.OS === 'android' ? oldSqlJs : await initSqlJs());
-  Object.assign(NativeModules, nativeModulesOf(device, global));
-  // React Native sets it at start-up. Without it, React Navigation's callbacks go stale.
-  global.navigator = { product: 'ReactNative' };
+  engine.Database = (Platform.OS === 'android' ? oldSqlJs : await initSqlJs()).Database;
 });
 
 beforeEach(() => {

@@ -2,7 +2,7 @@ import { filesModule } from './files';
 import { nitroModule } from './nitro';
 import { sqliteModule } from './sqlite';
 
-export const SCREEN = { width: 360, height: 640 };
+const SCREEN = { width: 360, height: 640 };
 
 const WHEN_NEW = {
   freeBytes: Infinity,
@@ -11,7 +11,7 @@ const WHEN_NEW = {
 };
 
 /** What outlives a run of the app: the disk, the settings and the network. */
-export function createDevice(platform, { Database }) {
+export function createDevice(platform, engine) {
   const device = {
     platform,
     databases: new Map(),
@@ -28,7 +28,7 @@ export function createDevice(platform, { Database }) {
       device.busy--;
       return job();
     },
-    putFile: (name, bytes) => device.databases.set(name, new Database(bytes)).get(name),
+    putFile: (name, bytes) => device.databases.set(name, new engine.Database(bytes)).get(name),
     fileOf: name => device.databases.get(name) ?? device.putFile(name),
     // As ConnectivityReceiver.java and RNCConnectionState.m have it.
     networkState: () => ({
@@ -54,7 +54,9 @@ export function nativeModulesOf(device, runtime) {
   device.emit = (name, event) => runtime.__rctDeviceEventEmitter.emit(name, event);
   const frame = { x: 0, y: 0, ...SCREEN };
   const insets = { top: 24, bottom: 16, left: 0, right: 0 };
+  const metrics = { ...SCREEN, scale: 2, fontScale: 1 };
   return {
+    DeviceInfo: { getConstants: () => ({ Dimensions: { window: metrics, screen: metrics } }) },
     SQLite: sqliteModule(device),
     RNFSManager: filesModule(device),
     NitroModules: nitroModule(runtime),
