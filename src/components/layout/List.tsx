@@ -7,6 +7,8 @@ import { useContentStyle } from './insets';
 
 /** About a row beyond each edge: every mounted row is redrawn on a keystroke. */
 const DRAW_DISTANCE = 60;
+/** Left to itself, the list draws and measures its first screen two rows at a time. */
+const SCREENFUL = 12;
 
 export interface ListSlots {
   header?: ReactElement;
@@ -42,6 +44,7 @@ export function List<Item extends { id: string }>({
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => <View style={styles.spaced}>{renderItem(item, index)}</View>}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={{ initialDrawBatchSize: SCREENFUL }}
       initialScrollIndex={firstIndex}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.spaced}

@@ -25,7 +25,7 @@ export function QuestionList({
 }: Props): ReactElement {
   const marks = useMarks().data;
   const standings = useStandings().data;
-  const extraIds = idsOf(useTopics().data?.filter(topic => topic.extra) ?? []);
+  const topics = useTopics().data;
   const setStar = useSetStar(isKeptByStars);
   const open = useOpenQuestion(questions);
   return (
@@ -36,7 +36,7 @@ export function QuestionList({
         <QuestionRow
           question={question}
           standing={standings?.get(question.id) ?? UNSEEN}
-          isBeyondExam={extraIds.includes(question.topicId)}
+          isBeyondExam={topics?.find(({ id }) => id === question.topicId)?.extra ?? false}
           isStarred={marks?.starredIds.has(question.id) ?? false}
           note={marks?.notes.get(question.id)}
           showsAnswer={showsAnswers}
