@@ -1,7 +1,7 @@
 // These wait out the real time-outs, so they run side by side, each on a database of its own.
+import { afterBytes, startDatabaseProxy } from '../test/support/databaseProxy';
 import { createTestDatabase, publishBank, startBankServer } from '../test/support/postgres';
-import { afterBytes, startDatabaseProxy } from './testing/databaseProxy';
-import { bulkyBankFile, sampleBank } from './testing/sampleBank';
+import { bulkyBankFile, sampleBank } from '../test/support/sampleBank';
 
 /** The app gives up after this long without progress. */
 const APP_PATIENCE_MS = 15_000;

@@ -1,10 +1,10 @@
 import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { setTimeout as delay } from 'node:timers/promises';
+import { startDatabaseProxy } from '../test/support/databaseProxy';
 import { createTestDatabase, publishBank, query, startBankServer } from '../test/support/postgres';
-import { startDatabaseProxy } from './testing/databaseProxy';
-import { sampleBank } from './testing/sampleBank';
-import { startScript } from './testing/script';
+import { sampleBank } from '../test/support/sampleBank';
+import { startScript } from '../test/support/script';
 
 let database, proxy, server;
 

@@ -1,9 +1,9 @@
 // No test here may count questions or name one: to add or retire a question is an ordinary edit.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { PROJECT_ROOT } from '../server/testing/script';
 import { validateBank } from '../src/domain/bank/validate';
 import { firstReleaseSchema } from '../test/support/firstReleaseSchema';
+import { PROJECT_ROOT } from '../test/support/script';
 import { BUNDLED_BANK, BUNDLED_SOURCES } from './bankFile';
 import { areAlike } from './characters';
 import { compileBank, readSources } from './sources/compileBank';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { sampleBank } from '../server/testing/sampleBank';
-import { runOnBank } from '../server/testing/script';
+import { sampleBank } from '../test/support/sampleBank';
+import { runOnBank } from '../test/support/script';
 
 const REDIRECTS = { '/old': '/page', '/to-nowhere': '/gone', '/loop': '/loop' };
 

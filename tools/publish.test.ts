@@ -3,11 +3,11 @@ import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { lockForPublishing } from '../server/db/banks';
 import { createPool, inTransaction } from '../server/db/pool';
-import { startDatabaseProxy } from '../server/testing/databaseProxy';
-import { sampleBank, sampleQuestion } from '../server/testing/sampleBank';
-import { PROJECT_ROOT, runOnBank, startScript } from '../server/testing/script';
 import { BANK_LIMITS } from '../src/domain/bank/limits';
+import { startDatabaseProxy } from '../test/support/databaseProxy';
 import { createTestDatabase, query } from '../test/support/postgres';
+import { sampleBank, sampleQuestion } from '../test/support/sampleBank';
+import { PROJECT_ROOT, runOnBank, startScript } from '../test/support/script';
 import {
   build,
   BUILT,

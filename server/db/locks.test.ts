@@ -1,6 +1,6 @@
+import { afterBytes, startDatabaseProxy } from '../../test/support/databaseProxy';
 import { createTestDatabase, query } from '../../test/support/postgres';
-import { afterBytes, startDatabaseProxy } from '../testing/databaseProxy';
-import { bulkyBankFile } from '../testing/sampleBank';
+import { bulkyBankFile } from '../../test/support/sampleBank';
 import { findLatest, insertBank, loadFile, lockForPublishing } from './banks';
 import { migrate } from './migrations';
 import { createPool, inTransaction } from './pool';

@@ -6,7 +6,7 @@ import { gunzipSync } from 'node:zlib';
 import { headerSchema } from '../../src/domain/bank/schema';
 import { validateBankText } from '../../src/domain/bank/validate';
 import { createTestDatabase, publishBank, startBankServer } from '../../test/support/postgres';
-import { sampleBank } from '../testing/sampleBank';
+import { sampleBank } from '../../test/support/sampleBank';
 
 // Untidy on purpose: any re-encoding of the file, its id or its date would show.
 const untidyFields = { id: ' sample ', version: 2, publishedAt: '2027-02-01T09:30:00+03:00' };

@@ -1,8 +1,8 @@
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { parse, stringify } from 'yaml';
-import { startScript } from '../../server/testing/script';
 import { docxOf, itemLines } from '../support/lists';
 import { createTestDatabase, publishBank, startBankServer } from '../support/postgres';
+import { startScript } from '../support/script';
 import { expect, test } from './app';
 
 const OPENING = 'По перечню учебного центра.';

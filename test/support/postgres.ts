@@ -4,12 +4,7 @@ import { userInfo } from 'node:os';
 import { createInterface } from 'node:readline';
 import { messageOf } from '../../server/command';
 import { createPool } from '../../server/db/pool';
-import {
-  runOnBank,
-  startScript,
-  type ScriptResult,
-  type Variables,
-} from '../../server/testing/script';
+import { runOnBank, startScript, type ScriptResult, type Variables } from './script';
 
 const LINUX_SOCKETS = '/var/run/postgresql';
 

@@ -2,9 +2,9 @@ import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'nod
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PNG } from 'pngjs';
-import { startScript } from '../../server/testing/script';
 import { BUNDLED_BANK } from '../../tools/bankFile';
 import { compileBank } from '../../tools/sources/compileBank';
+import { startScript } from './script';
 
 export const BUILT = `../${BUNDLED_BANK}`;
 export const TOPIC = 'topics/01-use.yaml';

@@ -1,4 +1,4 @@
-import { sampleBank, sampleQuestion } from '../../server/testing/sampleBank';
+import { sampleBank, sampleQuestion } from '../../test/support/sampleBank';
 import { describeChanges } from './changes';
 
 const changes = (before, after) =>

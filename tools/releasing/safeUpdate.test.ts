@@ -1,4 +1,4 @@
-import { sampleBank, sampleQuestion } from '../../server/testing/sampleBank';
+import { sampleBank, sampleQuestion } from '../../test/support/sampleBank';
 import { requireSafeUpdate } from './safeUpdate';
 
 const bankOf = questions => ({ ...sampleBank(), questions });

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { PROJECT_ROOT } from '../../../server/testing/script';
+import { PROJECT_ROOT } from '../../../test/support/script';
 import { BUNDLED_SOURCES } from '../../bankFile';
 import { readSources } from '../../sources/compileBank';
 import { matchItems } from './matchItems';

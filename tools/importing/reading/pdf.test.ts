@@ -2,7 +2,7 @@
 import { truncateSync } from 'node:fs';
 import path from 'node:path';
 import { parse } from 'yaml';
-import { startScript } from '../../../server/testing/script';
+import { startScript } from '../../../test/support/script';
 import { read, root, withSampleSources } from '../../../test/support/sources';
 
 const OPTIONS = '1. По выходным.\n2. Всегда.\n3. На ночь.';
