@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import releasedRows from '../../test/fixtures/phone-v1.rows.json';
 import { edited, fullBank } from '../../test/support/banks';
 import { Phone } from '../../test/support/phone';
 import { ENGINES } from '../../test/support/sqlite';
@@ -10,22 +9,44 @@ import { NewerDatabaseError } from './open';
 import { readArchive } from './questions';
 import { readStatistics } from './statistics';
 
-// A database as version 1 wrote it. It must open in every later release, so it is never remade.
-const released = () => new Uint8Array(readFileSync('test/fixtures/phone-v1.sqlite'));
+// Databases as each format's release wrote them. They must open for ever, so none is ever remade.
+const fixture = name => readFileSync(`test/fixtures/phone-v${name}`);
+
+const rowsOf = format => JSON.parse(fixture(`${format}.rows.json`));
+
+/** Launches just after the fixture's last action. */
+async function startOn(open, format) {
+  const phone = Phone.create({ open, file: new Uint8Array(fixture(`${format}.sqlite`)) });
+  phone.time = Math.max(...rowsOf(format).attempts.map(row => Date.parse(row.lastActionAt)));
+  await phone.relaunch();
+  return phone;
+}
 
 describe.each(ENGINES)('on %s', (_, open) => {
   let phone;
   beforeEach(async () => {
-    phone = await Phone.start({ open, file: released() });
+    phone = await startOn(open, 1);
   });
 
-  test("a released database keeps every one of the user's rows", async () => {
-    expect(await dumpTables(phone.db)).toMatchObject(releasedRows);
-  });
+  test.each([1, 2])(
+    "format %i keeps all the user's rows, and gets a new database's schema",
+    async format => {
+      const schemaOf = ({ db }) => db.query('SELECT name, sql FROM sqlite_master ORDER BY name');
+      phone = await startOn(open, format);
+      expect(await dumpTables(phone.db)).toMatchObject(rowsOf(format));
+      expect(await schemaOf(phone)).toEqual(await schemaOf(await Phone.start({ open })));
+    },
+  );
 
-  test('a released database ends up with the schema of a new one', async () => {
-    const schemaOf = ({ db }) => db.query('SELECT name, sql FROM sqlite_master ORDER BY name');
-    expect(await schemaOf(phone)).toEqual(await schemaOf(await Phone.start({ open })));
+  test('format 2 keeps its wordings, ticket marks and re-checks', async () => {
+    phone = await startOn(open, 2);
+    await phone.play('+');
+    expect(phone.attempt.answers.get('b2').chosenText).toBe('True for b2');
+    expect((await phone.overview()).tickets).toMatchObject([{ passed: true }, { passed: false }]);
+    for (const due of [['a2'], ['a1', 'a2']]) {
+      phone.time += 2 * DAY;
+      expect(await readDueRechecks(phone.db, 'smoothbore', phone.now)).toEqual(due);
+    }
   });
 
   test('the user of a released database carries on where they were', async () => {
@@ -45,7 +66,7 @@ describe.each(ENGINES)('on %s', (_, open) => {
     const [{ version }] = await phone.db.query('SELECT MAX(version) AS version FROM bankVersions');
     await phone.relaunch(edited(fullBank(), { s2: null }, { version }));
     expect((await phone.overview()).tickets).toHaveLength(2);
-    expect(await dumpTables(phone.db)).toMatchObject(releasedRows);
+    expect(await dumpTables(phone.db)).toMatchObject(rowsOf(1));
     await phone.pick(0);
     expect(phone.attempt.answers.get('b3').chosenText).toBe('Right for b3');
   });

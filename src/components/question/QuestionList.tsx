@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import type { ListedQuestion } from '../../domain/bank/question';
-import { idsOf } from '../../domain/lists';
 import { UNSEEN } from '../../domain/progress/progress';
 import { useMarks, useSetStar } from '../../hooks/queries/marks';
 import { useStandings } from '../../hooks/queries/progress';
