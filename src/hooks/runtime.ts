@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useState } from 'react';
+import { createContext } from 'react';
 import { useStore } from 'zustand';
 import type { InstalledBank } from '../domain/bank/installed';
 import type { Category } from '../domain/bank/schema';
@@ -8,6 +8,7 @@ import type { Launcher } from '../store/launcher';
 import { attemptInProgress } from '../store/quiz';
 import type { Runtime } from '../store/runtime';
 import { useProvided } from '../utils/useProvided';
+import { useHeldWhileCovered } from './useHeldWhileCovered';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 
@@ -39,9 +40,5 @@ export function useCategory(): Category | undefined {
 export function usePausedAttempt(): Attempt | null {
   const isFocused = useIsFocused();
   const live = useStore(useRuntime().quiz, state => (isFocused ? attemptInProgress(state) : null));
-  const [shown, setShown] = useState(live);
-  if (isFocused && shown !== live) {
-    setShown(live);
-  }
-  return shown;
+  return useHeldWhileCovered(live);
 }

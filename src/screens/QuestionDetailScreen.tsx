@@ -8,6 +8,7 @@ import { SolvedQuestion } from '../components/question/SolvedQuestion';
 import { Card } from '../components/ui/Card';
 import { Heading } from '../components/ui/Heading';
 import { IconButton } from '../components/ui/IconButton';
+import { Later } from '../components/ui/Later';
 import { Text } from '../components/ui/Text';
 import { labelOf } from '../domain/bank/question';
 import type { Wording } from '../domain/bank/schema';
@@ -70,7 +71,9 @@ export function QuestionDetailScreen({
         {question => (
           <SolvedQuestion question={question} wording="plain">
             {question.examWording && (
-              <ExamWording questionId={question.id} wording={question.examWording} />
+              <Later>
+                <ExamWording questionId={question.id} wording={question.examWording} />
+              </Later>
             )}
           </SolvedQuestion>
         )}

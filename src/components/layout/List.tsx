@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHeldWhileCovered } from '../../hooks/useHeldWhileCovered';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { space } from '../../theme/tokens';
 import { useContentStyle } from './insets';
@@ -24,7 +25,12 @@ interface Props<Item> extends ListSlots {
   firstIndex?: number;
 }
 
-export function List<Item extends { id: string }>({
+/** A covered list is left alone, since it measures every row whenever it is drawn. */
+export function List<Item extends { id: string }>(props: Props<Item>): ReactElement {
+  return <Rows {...useHeldWhileCovered(props)} />;
+}
+
+function Rows<Item extends { id: string }>({
   items,
   renderItem,
   firstIndex,

@@ -1,10 +1,10 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import type { Loadable } from '../../hooks/queries/cache';
 import { useTexts } from '../../i18n/texts';
 import { Spinner } from '../ui/Spinner';
 import { Failure } from './Failure';
 
-export function ReadFailure({ query }: { query: UseQueryResult }): ReactElement {
+export function ReadFailure({ query }: { query: Loadable<unknown> }): ReactElement {
   const { t } = useTexts();
   return (
     <Failure
@@ -17,14 +17,14 @@ export function ReadFailure({ query }: { query: UseQueryResult }): ReactElement 
 }
 
 interface Props<Data> {
-  query: UseQueryResult<Data>;
+  query: Loadable<Data>;
   children(data: Data): ReactNode;
 }
 
 /** Shows a read's data, or that it is loading, or that it failed. */
 export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
-  const { data, isError } = query;
-  if (isError) {
+  const { data, error } = query;
+  if (error) {
     return <ReadFailure query={query} />;
   }
   return data === undefined ? <Spinner /> : children(data);

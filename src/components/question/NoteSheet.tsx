@@ -27,7 +27,7 @@ export function NoteSheet({ questionId }: { questionId: string }): ReactElement 
 
   // With autoFocus, which comes before the Modal's window, Android often brings no keyboard.
   const input = useRef<TextInput>(null);
-  const canFocus = useContext(IsModalShown) && marks.isSuccess;
+  const canFocus = useContext(IsModalShown) && marks.data !== undefined;
   useEffect(() => {
     if (canFocus) {
       input.current?.focus();

@@ -8,7 +8,7 @@ import { StreakDots } from './StreakDots';
 const MARKS = {
   correct: { name: 'right', color: 'success' },
   wrong: { name: 'wrong', color: 'danger' },
-  none: { name: 'blank', color: 'outline' },
+  none: { name: 'open', color: 'outline' },
 } as const;
 
 /** The user's state on a question: its streak while it is a mistake, else its last result. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import type { ListedQuestion } from '../../domain/bank/question';
 import { UNSEEN } from '../../domain/progress/progress';
 import { useMarks, useSetStar } from '../../hooks/queries/marks';
@@ -6,6 +6,7 @@ import { useStandings } from '../../hooks/queries/progress';
 import { useTopics } from '../../hooks/queries/topics';
 import { useOpenQuestion } from '../../hooks/useOpenQuestion';
 import { List, type ListSlots } from '../layout/List';
+import { ReadFailure } from '../layout/Loaded';
 import { QuestionRow } from './QuestionRow';
 
 interface Props extends ListSlots {
@@ -21,12 +22,15 @@ export function QuestionList({
   showsAnswers = false,
   isKeptByStars = false,
   ...rest
-}: Props): ReactElement {
-  const marks = useMarks().data;
-  const standings = useStandings().data;
-  const topics = useTopics().data;
+}: Props): ReactNode {
+  const reads = [useMarks(), useStandings(), useTopics()] as const;
+  const [{ data: marks }, { data: standings }, { data: topics }] = reads;
   const setStar = useSetStar(isKeptByStars);
   const open = useOpenQuestion(questions);
+  const failed = reads.find(read => read.error);
+  if (failed || !marks || !standings || !topics) {
+    return failed && <ReadFailure query={failed} />;
+  }
   return (
     <List
       {...rest}
@@ -34,10 +38,10 @@ export function QuestionList({
       renderItem={question => (
         <QuestionRow
           question={question}
-          standing={standings?.get(question.id) ?? UNSEEN}
-          isBeyondExam={topics?.find(({ id }) => id === question.topicId)?.extra ?? false}
-          isStarred={marks?.starredIds.has(question.id) ?? false}
-          note={marks?.notes.get(question.id)}
+          standing={standings.get(question.id) ?? UNSEEN}
+          isBeyondExam={topics.find(({ id }) => id === question.topicId)?.extra ?? false}
+          isStarred={marks.starredIds.has(question.id)}
+          note={marks.notes.get(question.id)}
           showsAnswer={showsAnswers}
           onOpen={open}
           onStar={setStar}

@@ -14,7 +14,7 @@ interface Props {
 /** Always decoration: what holds an icon gives it a label or a word. */
 export function Icon({ name, color = 'text', fill, size = 20 }: Props): ReactElement {
   const { colors } = useTheme();
-  const Glyph = icons[name];
+  const Glyph = icons[name]();
   return (
     <Glyph
       aria-hidden

@@ -15,6 +15,8 @@ export const TapGuardContext = createContext<TapGuard | null>(null);
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): void;
+  /** When a finger lands, whether or not a tap follows. */
+  onLand?(): void;
   /** What it stands for, where that can change under a finger. The press is then dropped. */
   subject?: string;
   style?: StyleProp<ViewStyle>;
@@ -25,6 +27,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
 /** Anything that can be pressed: big enough for a thumb, visibly pressed, and never twice. */
 export function Tappable({
   onPress,
+  onLand,
   subject,
   style,
   pressedStyle,
@@ -39,6 +42,7 @@ export function Tappable({
       {...rest}
       onStartShouldSetResponderCapture={({ nativeEvent }) => {
         guard.touch(target, nativeEvent);
+        onLand?.();
         return false;
       }}
       onPress={event => {

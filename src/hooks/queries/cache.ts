@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type FetchQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import type { Database, Write } from '../../db/database';
 import { toInstant, type Instant } from '../../domain/time';
 import type { Dependency } from '../../store/queryCache';
@@ -33,10 +34,28 @@ function queryOf<Data>(
 }
 
 /** Reads from the database. A covered screen waits, so that it never slows the one on top. */
-export function useRead<Data>(read: Read<Data>, isWanted = true): UseQueryResult<Data> {
+export function useReadQuery<Data>(read: Read<Data>, isWanted = true): UseQueryResult<Data> {
   const isFocused = useIsFocused();
-  const query = queryOf(read, useRuntime(), useCategoryId());
-  return useQuery({ ...query, subscribed: isFocused && isWanted });
+  // One that is built ahead of its opening does make its first read.
+  const [isAhead, setAhead] = useState(!isFocused);
+  const options = queryOf(read, useRuntime(), useCategoryId());
+  const query = useQuery({ ...options, subscribed: (isFocused || isAhead) && isWanted });
+  if (isAhead && !query.isPending) {
+    setAhead(false);
+  }
+  return query;
+}
+
+export interface Loadable<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch(): void;
+}
+
+/** The part of a read that screens use. It stays the same object until its data changes. */
+export function useRead<Data>(read: Read<Data>, isWanted = true): Loadable<Data> {
+  const { data, error, refetch } = useReadQuery(read, isWanted);
+  return { data, error, refetch };
 }
 
 export function prefetch<Data>(runtime: Runtime, read: Read<Data>): Promise<void> {

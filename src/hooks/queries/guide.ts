@@ -1,8 +1,7 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { readGuide } from '../../db/bank';
 import type { GuideSection } from '../../domain/bank/schema';
-import { useRead } from './cache';
+import { useRead, type Loadable } from './cache';
 
-export function useGuide(): UseQueryResult<GuideSection[]> {
+export function useGuide(): Loadable<GuideSection[]> {
   return useRead({ key: ['guide'], run: ({ db }) => readGuide(db) });
 }

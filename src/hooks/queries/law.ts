@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import {
   readLawLibrary,
   readOutdatedMarks,
@@ -11,20 +10,20 @@ import {
 import { countMistakesBy } from '../../db/mistakes';
 import type { Provision, Question } from '../../domain/bank/schema';
 import type { LawLibrary } from '../../domain/law/law';
-import { useRead, useWrite } from './cache';
+import { useRead, useWrite, type Loadable } from './cache';
 
-export function useLawLibrary(): UseQueryResult<LawLibrary> {
+export function useLawLibrary(): Loadable<LawLibrary> {
   return useRead({ key: ['law'], run: ({ db }) => readLawLibrary(db) });
 }
 
-export function useOvertakenQuestions(): UseQueryResult<Question[]> {
+export function useOvertakenQuestions(): Loadable<Question[]> {
   return useRead({
     key: ['overtaken'],
     run: ({ db, categoryId }) => readOvertakenQuestions(db, categoryId),
   });
 }
 
-export function useProvisionQuestions(provisionId: string): UseQueryResult<ProvisionQuestion[]> {
+export function useProvisionQuestions(provisionId: string): Loadable<ProvisionQuestion[]> {
   return useRead({
     key: ['provisionQuestions', provisionId],
     dependsOn: ['progress'],
@@ -33,9 +32,7 @@ export function useProvisionQuestions(provisionId: string): UseQueryResult<Provi
 }
 
 /** The number of the user's mistakes in each document, or in each provision. */
-export function useLawMistakes(
-  by: 'lawRefId' | 'provisionId',
-): UseQueryResult<Map<string, number>> {
+export function useLawMistakes(by: 'lawRefId' | 'provisionId'): Loadable<Map<string, number>> {
   return useRead({
     key: ['lawMistakes', by],
     dependsOn: ['progress'],
@@ -43,7 +40,7 @@ export function useLawMistakes(
   });
 }
 
-export function useReadMarks(): UseQueryResult<Set<string>> {
+export function useReadMarks(): Loadable<Set<string>> {
   return useRead({
     key: ['readMarks'],
     dependsOn: ['readMarks'],
@@ -56,7 +53,7 @@ export function useSetReadMark(provision: Provision): (isRead: boolean) => Promi
   return isRead => commit(now => setReadMark(provision, isRead, now));
 }
 
-export function useOutdatedMarks(): UseQueryResult<Set<string>> {
+export function useOutdatedMarks(): Loadable<Set<string>> {
   return useRead({
     key: ['outdatedMarks'],
     dependsOn: ['readMarks'],

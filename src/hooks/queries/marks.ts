@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { Write } from '../../db/database';
 import { readFavourites, readStarredIds, setStar } from '../../db/favourites';
 import { readNotes, saveNote } from '../../db/notes';
@@ -7,7 +6,7 @@ import { isBlank } from '../../domain/progress/note';
 import { toInstant, type Instant } from '../../domain/time';
 import { useTexts } from '../../i18n/texts';
 import { useRuntime } from '../runtime';
-import { useRead, useWrite } from './cache';
+import { useRead, useWrite, type Loadable } from './cache';
 
 export interface Marks {
   starredIds: ReadonlySet<string>;
@@ -15,7 +14,7 @@ export interface Marks {
 }
 
 /** Every star and note at once, so that moving between questions needs no further read. */
-export function useMarks(): UseQueryResult<Marks> {
+export function useMarks(): Loadable<Marks> {
   return useRead({
     key: ['marks'],
     dependsOn: ['marks'],
@@ -26,7 +25,7 @@ export function useMarks(): UseQueryResult<Marks> {
   });
 }
 
-export function useFavourites(): UseQueryResult<ListedQuestion[]> {
+export function useFavourites(): Loadable<ListedQuestion[]> {
   return useRead({
     key: ['favourites'],
     dependsOn: ['marks'],

@@ -1,10 +1,9 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { readTopics } from '../../db/bank';
 import { readReferences } from '../../db/lawReferences';
 import { readMistakes, removeMistake, resetMistakes, restoreMistake } from '../../db/mistakes';
 import type { Mistake, MistakeBook } from '../../domain/progress/mistakes';
-import { useRead, useWrite } from './cache';
+import { useRead, useWrite, type Loadable } from './cache';
 
 interface Removals {
   /** The latest removal that Undo can still bring back, as it was. */
@@ -13,7 +12,7 @@ interface Removals {
   undo(mistake: Mistake): void;
 }
 
-export function useMistakeBook(): UseQueryResult<MistakeBook> {
+export function useMistakeBook(): Loadable<MistakeBook> {
   return useRead({
     key: ['mistakes'],
     dependsOn: ['progress'],

@@ -1,8 +1,7 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { readOverview } from '../../db/overview';
 import type { Overview } from '../../domain/progress/readiness';
 import type { Runtime } from '../../store/runtime';
-import { prefetch, useRead, type Read } from './cache';
+import { prefetch, useRead, type Loadable, type Read } from './cache';
 
 const OVERVIEW: Read<Overview> = {
   key: ['overview'],
@@ -10,7 +9,7 @@ const OVERVIEW: Read<Overview> = {
   run: ({ db, categoryId, now }) => readOverview(db, categoryId, now),
 };
 
-export function useOverview(): UseQueryResult<Overview> {
+export function useOverview(): Loadable<Overview> {
   return useRead(OVERVIEW);
 }
 

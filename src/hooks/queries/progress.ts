@@ -1,9 +1,8 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { readProgress, readStandings, type ListedStanding } from '../../db/progress';
 import { firstOf } from '../../db/sql';
 import type { Progress } from '../../domain/progress/progress';
 import type { Runtime } from '../../store/runtime';
-import { prefetch, useRead, type Read } from './cache';
+import { prefetch, useRead, useReadQuery, type Loadable, type Read } from './cache';
 
 function progressRead(questionId: string): Read<Progress> {
   return {
@@ -15,13 +14,13 @@ function progressRead(questionId: string): Read<Progress> {
 
 /** Undefined until it has been read for this very question. */
 export function useProgress(questionId: string): Progress | undefined {
-  const { data, isPlaceholderData } = useRead(progressRead(questionId));
+  const { data, isPlaceholderData } = useReadQuery(progressRead(questionId));
   return isPlaceholderData ? undefined : data;
 }
 
 /** Whether the question is out of My Mistakes, as far as every stored change has been read. */
 export function useIsOutOfMistakes(questionId: string): boolean {
-  const { data, isFetching } = useRead(progressRead(questionId));
+  const { data, isFetching } = useReadQuery(progressRead(questionId));
   return !isFetching && data?.isInMistakes === false;
 }
 
@@ -29,7 +28,7 @@ export function prefetchProgress(runtime: Runtime, questionId: string): Promise<
   return prefetch(runtime, progressRead(questionId));
 }
 
-export function useStandings(): UseQueryResult<Map<string, ListedStanding>> {
+export function useStandings(): Loadable<Map<string, ListedStanding>> {
   return useRead({
     key: ['standings'],
     dependsOn: ['progress'],

@@ -1,10 +1,9 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { readTopics } from '../../db/bank';
 import { readFullQuestion } from '../../db/fullQuestion';
 import { readArchive, readQuestionList, readSearchTexts } from '../../db/questions';
 import type { FullQuestion, ListedQuestion, TopicSummary } from '../../domain/bank/question';
 import type { Runtime } from '../../store/runtime';
-import { prefetch, useRead, type Read } from './cache';
+import { prefetch, useRead, type Loadable, type Read } from './cache';
 
 export interface Catalogue {
   topics: TopicSummary[];
@@ -15,7 +14,7 @@ function questionRead(id: string): Read<FullQuestion> {
   return { key: ['question', id], run: ({ db }) => readFullQuestion(db, id) };
 }
 
-export function useQuestion(id: string): UseQueryResult<FullQuestion> {
+export function useQuestion(id: string): Loadable<FullQuestion> {
   return useRead(questionRead(id));
 }
 
@@ -23,7 +22,7 @@ export function prefetchQuestion(runtime: Runtime, id: string): Promise<void> {
   return prefetch(runtime, questionRead(id));
 }
 
-export function useCatalogue(): UseQueryResult<Catalogue> {
+export function useCatalogue(): Loadable<Catalogue> {
   return useRead({
     key: ['catalogue'],
     async run({ db, categoryId }) {
@@ -37,11 +36,11 @@ export function useCatalogue(): UseQueryResult<Catalogue> {
 }
 
 /** They are most of the bank's text, so they are read only once the user turns to the search. */
-export function useSearchTexts(isWanted: boolean): UseQueryResult<Map<string, string>> {
+export function useSearchTexts(isWanted: boolean): Loadable<Map<string, string>> {
   return useRead({ key: ['searchTexts'], run: ({ db }) => readSearchTexts(db) }, isWanted);
 }
 
-export function useArchive(): UseQueryResult<ListedQuestion[]> {
+export function useArchive(): Loadable<ListedQuestion[]> {
   return useRead({
     key: ['archive'],
     dependsOn: ['marks', 'progress'],

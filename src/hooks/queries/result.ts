@@ -1,9 +1,8 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { readResult } from '../../db/result';
 import type { AttemptResult } from '../../domain/quiz/result';
-import { useRead } from './cache';
+import { useRead, type Loadable } from './cache';
 
-export function useResult(attemptId: string): UseQueryResult<AttemptResult> {
+export function useResult(attemptId: string): Loadable<AttemptResult> {
   return useRead({
     key: ['result', attemptId],
     dependsOn: ['progress'],

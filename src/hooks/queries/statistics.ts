@@ -1,10 +1,9 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { deleteEndedAttempts } from '../../db/attempts';
 import { readStatistics } from '../../db/statistics';
 import { periodOf, type Range, type Statistics } from '../../domain/progress/statistics';
-import { useRead, useWrite } from './cache';
+import { useRead, useWrite, type Loadable } from './cache';
 
-export function useStatistics(range: Range): UseQueryResult<Statistics> {
+export function useStatistics(range: Range): Loadable<Statistics> {
   return useRead({
     key: ['statistics', range],
     dependsOn: range === 'all' ? ['attempts'] : ['attempts', 'time'],

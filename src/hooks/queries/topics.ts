@@ -1,8 +1,7 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { readTopics } from '../../db/bank';
 import type { TopicSummary } from '../../domain/bank/question';
-import { useRead } from './cache';
+import { useRead, type Loadable } from './cache';
 
-export function useTopics(): UseQueryResult<TopicSummary[]> {
+export function useTopics(): Loadable<TopicSummary[]> {
   return useRead({ key: ['topics'], run: ({ db, categoryId }) => readTopics(db, categoryId) });
 }

@@ -40,6 +40,7 @@ export function CategoryBar(): ReactElement {
         testID="open-settings"
         icon="settings"
         label={t('settings.title')}
+        onLand={() => stack.preload('Settings')}
         onPress={() => stack.navigate('Settings')}
       />
     </View>

@@ -16,6 +16,7 @@ interface Props {
   color: ColorName;
   /** A tile that counts nothing is disabled, and says so. */
   count?: number;
+  onLand(): void;
   onPress(): void;
 }
 

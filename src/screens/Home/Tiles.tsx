@@ -81,6 +81,8 @@ export function Tiles({
           testID={`tile-${id}`}
           label={t(label)}
           count={counts[id]}
+          // The screen is built while the finger is down.
+          onLand={() => stack.dispatch(CommonActions.preload(route))}
           onPress={() => stack.dispatch(CommonActions.navigate(route))}
         />
       ))}

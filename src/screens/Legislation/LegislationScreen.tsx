@@ -90,7 +90,13 @@ export function LegislationScreen({ route }: ScreenProps<'Legislation'>): ReactE
   return (
     <Screen title={t('law.title')}>
       <Loaded query={useLawLibrary()}>
-        {library => <Legislation library={library} firstView={route.params?.view ?? 'documents'} />}
+        {library => (
+          <Legislation
+            key={route.params?.view}
+            library={library}
+            firstView={route.params?.view ?? 'documents'}
+          />
+        )}
       </Loaded>
     </Screen>
   );

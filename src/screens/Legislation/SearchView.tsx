@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { List } from '../../components/layout/List';
+import { TappableCard } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { LinkCard } from '../../components/ui/LinkCard';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { cite, referenceTo, type LawLibrary } from '../../domain/law/law';
@@ -11,6 +11,7 @@ import type { LawSearch } from '../../domain/search/lawSearch';
 import type { QueryWord } from '../../domain/search/query';
 import { useStack } from '../../hooks/routes';
 import { useTexts } from '../../i18n/texts';
+import { layout } from '../../theme/layout';
 import { DocumentCard } from './DocumentCard';
 import { Highlighted } from './Highlighted';
 import { TermCard } from './TermCard';
@@ -28,7 +29,7 @@ interface FoundProps {
 function Found({ testID, caption, words, onPress, ...texts }: FoundProps): ReactElement {
   const excerpt = excerptOf(texts, words);
   return (
-    <LinkCard testID={testID} onPress={onPress}>
+    <TappableCard testID={testID} onPress={onPress} style={layout.lines}>
       <Text variant="caption" color="muted">
         {caption}
       </Text>
@@ -40,7 +41,7 @@ function Found({ testID, caption, words, onPress, ...texts }: FoundProps): React
           {excerpt}
         </Highlighted>
       )}
-    </LinkCard>
+    </TappableCard>
   );
 }
 

@@ -64,7 +64,7 @@ function Browser({ topics, questions }: Catalogue): ReactElement {
           onFocus={() => setSearching(true)}
         />
       </Toolbar>
-      {texts.isError ? (
+      {texts.error ? (
         <ReadFailure query={texts} />
       ) : (
         <QuestionList

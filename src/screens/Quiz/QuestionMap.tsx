@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../hooks/runtime';
 import { useSafely } from '../../hooks/useSafely';
 import { useTexts } from '../../i18n/texts';
@@ -45,22 +45,22 @@ export function QuestionMap(): ReactElement {
   const goTo = (position: number): Promise<boolean> => safely(() => quiz.goTo(position));
 
   return (
-    <FlatList
-      ref={list}
-      horizontal
-      role="navigation"
-      aria-label={t('quiz.map')}
-      data={positions}
-      keyExtractor={String}
-      renderItem={({ item }) => <MapCell position={item} width={width} onPress={goTo} />}
-      getItemLayout={(_, index) => ({ index, length: step, offset: step * index })}
-      onContentSizeChange={follow}
-      initialNumToRender={visible + 1}
-      windowSize={2}
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.cells}
-    />
+    <View role="navigation" aria-label={t('quiz.map')}>
+      <FlatList
+        ref={list}
+        horizontal
+        data={positions}
+        keyExtractor={String}
+        renderItem={({ item }) => <MapCell position={item} width={width} onPress={goTo} />}
+        getItemLayout={(_, index) => ({ index, length: step, offset: step * index })}
+        onContentSizeChange={follow}
+        initialNumToRender={visible + 1}
+        windowSize={2}
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.cells}
+      />
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Toolbar } from '../../components/layout/Bar';
 import { Loaded } from '../../components/layout/Loaded';
 import { Screen } from '../../components/layout/Screen';
@@ -8,7 +8,6 @@ import { Card } from '../../components/ui/Card';
 import { Chips } from '../../components/ui/Chips';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Figures } from '../../components/ui/Figures';
-import { Later } from '../../components/ui/Later';
 import { Text } from '../../components/ui/Text';
 import { sumOf } from '../../domain/lists';
 import {
@@ -17,6 +16,7 @@ import {
   RANGES,
   type Range,
   type Statistics,
+  type TopicAccuracy,
 } from '../../domain/progress/statistics';
 import { useStatistics } from '../../hooks/queries/statistics';
 import { useStack } from '../../hooks/routes';
@@ -28,6 +28,8 @@ import { TopicChart } from './TopicChart';
 function Report({ statistics, range }: { statistics: Statistics; range: Range }): ReactElement {
   const { t } = useTexts();
   const stack = useStack();
+  // The second chart is mostly below the fold, so it is drawn after the first.
+  const topics = useDeferredValue<TopicAccuracy[] | null>(statistics.topics, null);
   const takeExam = {
     testID: 'take-exam',
     label: t('exam.take'),
@@ -79,9 +81,7 @@ function Report({ statistics, range }: { statistics: Statistics; range: Range })
         <Text role="heading" variant="strong">
           {t('statistics.topicAccuracy')}
         </Text>
-        <Later>
-          <TopicChart topics={statistics.topics} />
-        </Later>
+        {topics && <TopicChart topics={topics} />}
       </Card>
     </>
   );
