@@ -1,4 +1,4 @@
-import type { AskedQuestion, AttemptResult } from '../domain/quiz/result';
+import type { AnsweredQuestion, AttemptResult } from '../domain/quiz/result';
 import { readAttempt } from './attempts';
 import type { Database } from './database';
 import {
@@ -7,30 +7,42 @@ import {
   toReference,
   type ReferenceRow,
 } from './lawReferences';
-import { PROGRESS_JOIN } from './progress';
+import { readMistakeIds } from './mistakes';
 import { toWorded } from './questions';
-import { queryWithIds, type Row } from './sql';
+import type { Row } from './sql';
 
-type AskedRow = Row<Omit<AskedQuestion, 'law'>> & ReferenceRow;
+async function readAnsweredQuestions(
+  db: Database,
+  attemptId: string,
+): Promise<Map<string, AnsweredQuestion>> {
+  const rows = await db.query<Row<Omit<AnsweredQuestion, 'law'>> & ReferenceRow & { id: string }>(
+    `SELECT q.id, q.text, q.options, q.correctIndex, q.fixedOrder, q.examWording, q.formerAnswer,
+       ${REFERENCE_COLUMNS}
+     FROM attemptAnswers a JOIN questions q ON q.id = a.questionId ${REFERENCE_JOINS}
+     WHERE a.attemptId = ?`,
+    [attemptId],
+  );
+  return new Map(
+    rows.map(row => [
+      row.id,
+      { ...toWorded(row), formerAnswer: row.formerAnswer, law: toReference(row) },
+    ]),
+  );
+}
 
 export async function readResult(db: Database, attemptId: string): Promise<AttemptResult> {
   const attempt = await readAttempt(db, attemptId);
-  const rows = await queryWithIds<AskedRow>(
-    db,
-    `SELECT q.id, q.text, q.options, q.correctIndex, q.fixedOrder, q.examWording, q.formerAnswer,
-       p.isInMistakes, ${REFERENCE_COLUMNS}
-     FROM questions q ${PROGRESS_JOIN} ${REFERENCE_JOINS} WHERE q.id IN`,
-    attempt.questionIds,
-  );
-  const byId = new Map(rows.map(row => [row.id, row]));
-  const questions = attempt.questionIds
-    .flatMap(id => byId.get(id) ?? [])
-    .map(row => ({
-      ...toWorded(row),
-      id: row.id,
-      formerAnswer: row.formerAnswer,
-      isInMistakes: row.isInMistakes === 1,
-      law: toReference(row),
-    }));
-  return { attempt, questions };
+  const [answered, mistakeIds] = await Promise.all([
+    readAnsweredQuestions(db, attemptId),
+    readMistakeIds(db, attempt.categoryId),
+  ]);
+  const listed = new Set(mistakeIds);
+  return {
+    attempt,
+    questions: attempt.questionIds.map(id => ({
+      id,
+      isInMistakes: listed.has(id),
+      content: answered.get(id),
+    })),
+  };
 }

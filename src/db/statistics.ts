@@ -9,8 +9,9 @@ export async function readStatistics(
   categoryId: string,
   period: Period | null,
 ): Promise<Statistics> {
-  const completed = `FROM attempts WHERE state IN ('finished', 'timedOut') AND categoryId = ?
+  const isCounted = `state IN ('finished', 'timedOut') AND categoryId = ?
     ${period ? 'AND finishedAt >= ? AND finishedAt < ?' : ''}`;
+  const completed = `FROM attempts WHERE ${isCounted}`;
   const params = [categoryId, ...(period ?? [])];
   const [attemptCount, exams, topics] = await Promise.all([
     queryCount(db, completed, params),
@@ -26,7 +27,7 @@ export async function readStatistics(
        FROM topics t LEFT JOIN (
          SELECT topicId, SUM(isCorrect) AS correct, COUNT(*) AS total, COUNT(chosenIndex) AS answered
          FROM attemptAnswers INDEXED BY answersByTopic
-         WHERE attemptId IN (SELECT id ${completed}) GROUP BY topicId
+         WHERE attemptId NOT IN (SELECT id FROM attempts WHERE NOT (${isCounted})) GROUP BY topicId
        ) a ON a.topicId = t.id
        WHERE a.total > 0 OR isOffered
        ORDER BY t.questionCount = 0, t.position`,

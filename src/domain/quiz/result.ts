@@ -5,8 +5,14 @@ import { idsOf } from '../lists';
 import { leavesInMistakes, type StreakEffect } from '../progress/progress';
 import type { Attempt } from './attempt';
 
-export interface AskedQuestion extends Worded, Pick<Question, 'id' | 'formerAnswer'> {
+export interface AnsweredQuestion extends Worded, Pick<Question, 'formerAnswer'> {
   law: LawReference | null;
+}
+
+export interface AskedQuestion {
+  id: string;
+  /** Left unread for a skipped question, since a set cut short can have thousands. */
+  content: AnsweredQuestion | undefined;
   /** As it stands now, which may be after later answers. */
   isInMistakes: boolean;
 }
@@ -79,6 +85,6 @@ export function mistakesLeftBy(result: AttemptResult): string[] {
 }
 
 export function lawToReread(questions: AskedQuestion[]): LawReference[] {
-  const references = questions.flatMap(({ law }) => law ?? []);
+  const references = questions.flatMap(({ content }) => content?.law ?? []);
   return [...new Map(references.map(law => [law.provision?.id ?? law.docId, law])).values()];
 }

@@ -6,10 +6,11 @@ import { WrongPick } from '../../components/question/WrongPick';
 import { TappableCard } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
-import { wordingOf } from '../../domain/bank/wording';
+import { wordingOf, type Worded, type WordingKind } from '../../domain/bank/wording';
 import { STREAK_AFTER } from '../../domain/progress/progress';
 import { wordingIn, type Answer, type Attempt } from '../../domain/quiz/attempt';
 import type { AskedQuestion } from '../../domain/quiz/result';
+import { useQuestion } from '../../hooks/queries/questions';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/tokens';
 
@@ -27,6 +28,24 @@ function Mark({ answer, showsStreak }: { answer?: Answer; showsStreak: boolean }
   );
 }
 
+function Stem({
+  question,
+  wording,
+}: {
+  question: Worded | undefined;
+  wording: WordingKind;
+}): ReactElement {
+  return (
+    <Text variant="small" style={layout.fill}>
+      {question && wordingOf(question, wording).text}
+    </Text>
+  );
+}
+
+function SkippedStem({ id, wording }: { id: string; wording: WordingKind }): ReactElement {
+  return <Stem question={useQuestion(id).data} wording={wording} />;
+}
+
 interface Props {
   attempt: Attempt;
   question: AskedQuestion;
@@ -34,18 +53,21 @@ interface Props {
 }
 
 export function ResultRow({ attempt, question, onPress }: Props): ReactElement {
-  const answer = attempt.answers.get(question.id);
-  const wording = wordingIn(attempt, question.id);
+  const { id, content } = question;
+  const answer = attempt.answers.get(id);
+  const wording = wordingIn(attempt, id);
   return (
-    <TappableCard testID={`review-${question.id}`} onPress={onPress}>
+    <TappableCard testID={`review-${id}`} onPress={onPress}>
       <View style={styles.question}>
-        <Text variant="small" style={layout.fill}>
-          {wordingOf(question, wording).text}
-        </Text>
+        {content ? (
+          <Stem question={content} wording={wording} />
+        ) : (
+          <SkippedStem id={id} wording={wording} />
+        )}
         <Mark answer={answer} showsStreak={attempt.mode === 'mistakes' && question.isInMistakes} />
       </View>
       {answer?.isCorrect === false && <WrongPick text={answer.chosenText} />}
-      {answer && <RightAnswer question={question} wording={wording} />}
+      {content && <RightAnswer question={content} wording={wording} />}
     </TappableCard>
   );
 }
