@@ -5,7 +5,7 @@ module.exports = defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '75%',
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -3,7 +3,8 @@ import realBank from '../../src/assets/bank.json';
 import { idsOf } from '../../src/domain/lists';
 
 const AFTER_DOUBLE_TAP_MS = 300;
-const FINGER = 44;
+/** A fingertip, and the way that a sliding sheet may still have to go. */
+const SAME_PLACE = 90;
 /** Below this a target may be scrolled before it is clicked, so its place is not known. */
 const FOOTER_HEIGHT = 180;
 
@@ -90,9 +91,11 @@ export class App {
   async press(target) {
     const { x, y, width, height } = await target.boundingBox();
     const [last, place] = [this.lastPlace, { x: x + width / 2, y: y + height / 2 }];
-    const isInSight = y >= 0 && y + height <= this.page.viewportSize().height - FOOTER_HEIGHT;
+    const screen = this.page.viewportSize();
+    const isInSight =
+      Math.min(x, y, screen.width - x - width, screen.height - FOOTER_HEIGHT - y - height) >= 0;
     this.lastPlace = isInSight ? place : undefined;
-    if (!last || !isInSight || Math.hypot(place.x - last.x, place.y - last.y) < FINGER) {
+    if (!last || !isInSight || Math.hypot(place.x - last.x, place.y - last.y) < SAME_PLACE) {
       await this.pass(AFTER_DOUBLE_TAP_MS);
     }
     await target.click();

@@ -20,6 +20,8 @@ export const launchOptions = {
   args: [
     '--disable-gpu',
     '--disable-quic',
+    // Each new window would otherwise start processes for an address bar that no test sees.
+    '--disable-features=InitialWebUI,PreloadTopChromeWebUI,SpareRendererForSitePerProcess,WebUIOmniboxAimPopup,WebUIOmniboxPopup',
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
   ],
 };
