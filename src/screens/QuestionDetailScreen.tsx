@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Footer } from '../components/layout/Bar';
 import { Loaded } from '../components/layout/Loaded';
 import { Screen } from '../components/layout/Screen';
+import { LawToday } from '../components/question/LawToday';
 import { MarkButtons } from '../components/question/MarkButtons';
 import { Options } from '../components/question/Options';
 import { SolvedQuestion } from '../components/question/SolvedQuestion';
@@ -11,20 +12,16 @@ import { IconButton } from '../components/ui/IconButton';
 import { Later } from '../components/ui/Later';
 import { Text } from '../components/ui/Text';
 import { labelOf } from '../domain/bank/question';
-import type { Wording } from '../domain/bank/schema';
+import type { Question } from '../domain/bank/schema';
+import { wordingOf } from '../domain/bank/wording';
 import { optionsOf } from '../domain/quiz/options';
 import { useQuestion } from '../hooks/queries/questions';
 import type { ScreenProps } from '../hooks/routes';
 import { useTexts } from '../i18n/texts';
 import { layout } from '../theme/layout';
 
-function ExamWording({
-  questionId,
-  wording,
-}: {
-  questionId: string;
-  wording: Wording;
-}): ReactElement {
+function ExamWording({ question }: { question: Question }): ReactElement {
+  const wording = wordingOf(question, 'exam');
   const { t } = useTexts();
   return (
     <>
@@ -34,7 +31,8 @@ function ExamWording({
           {wording.text}
         </Text>
       </Card>
-      <Options questionId={questionId} options={optionsOf(wording)} />
+      <Options questionId={question.id} options={optionsOf(wording)} />
+      <LawToday question={question} wording="exam" />
     </>
   );
 }
@@ -72,7 +70,7 @@ export function QuestionDetailScreen({
           <SolvedQuestion question={question} wording="plain">
             {question.examWording && (
               <Later>
-                <ExamWording questionId={question.id} wording={question.examWording} />
+                <ExamWording question={question} />
               </Later>
             )}
           </SolvedQuestion>

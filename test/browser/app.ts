@@ -89,7 +89,9 @@ export class App {
 
   /** A deliberate tap. Like a person, it waits only before tapping the same place again. */
   async press(target) {
-    const { x, y, width, height } = await target.boundingBox();
+    // The last tap may still be storing what will change the screen.
+    await this.query('SELECT 1').catch(() => {});
+    const { x, y, width, height } = (await target.boundingBox()) ?? {};
     const [last, place] = [this.lastPlace, { x: x + width / 2, y: y + height / 2 }];
     const screen = this.page.viewportSize();
     const isInSight =

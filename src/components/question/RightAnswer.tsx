@@ -1,27 +1,20 @@
 import type { ReactElement } from 'react';
-import type { Question } from '../../domain/bank/schema';
-import { rightTextOf, wordingOf, type Worded, type WordingKind } from '../../domain/bank/wording';
+import { rightTextOf, wordingOf, type WordingKind } from '../../domain/bank/wording';
 import { useQuestion } from '../../hooks/queries/questions';
 import { useTexts } from '../../i18n/texts';
 import { Loaded } from '../layout/Loaded';
 import { Text } from '../ui/Text';
+import { LawToday, type AnswerProps } from './LawToday';
 
-interface Props {
-  question: Worded & Pick<Question, 'formerAnswer'>;
-  wording: WordingKind;
-}
-
-/** The right answer in a row of a list. An old ticket's never shows without today's law. */
-export function RightAnswer({ question, wording }: Props): ReactElement {
+/** The right answer in a row of a list. */
+export function RightAnswer({ question, wording }: AnswerProps): ReactElement {
   const { t } = useTexts();
   return (
     <>
       <Text variant="small" color="success">
         {t('question.rightAnswerIs', { text: rightTextOf(wordingOf(question, wording)) })}
       </Text>
-      {wording === 'exam' && question.formerAnswer !== null && (
-        <Text variant="label">{t('question.lawToday', { text: rightTextOf(question) })}</Text>
-      )}
+      <LawToday question={question} wording={wording} />
     </>
   );
 }

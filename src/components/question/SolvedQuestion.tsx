@@ -12,6 +12,7 @@ import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { Explanation } from './Explanation';
+import { LawToday } from './LawToday';
 import { Options } from './Options';
 import { QuestionCard } from './QuestionCard';
 import { StreakLine } from './StreakLine';
@@ -33,7 +34,8 @@ export function SolvedQuestion({ question, wording, answer, children }: Props): 
       <QuestionCard question={question} wording={wording} />
       {answer?.chosenIndex === null && <Notice icon="blank">{t('question.leftBlank')}</Notice>}
       <Options questionId={question.id} options={optionsOf(wordingOf(question, wording), answer)} />
-      <Explanation question={question} wording={wording} onOpenLaw={useOpenLaw()} />
+      <LawToday question={question} wording={wording} />
+      <Explanation question={question} onOpenLaw={useOpenLaw()} />
       {progress?.isInMistakes && !question.retired && (
         <Card testID="streak">
           <Text variant="label">{t('streak.inMistakes')}</Text>

@@ -9,6 +9,9 @@ const NEAREST_SHOWN = 8;
 /** With fewer results than this, one may hold every word by chance, so the nearest follow too. */
 const FEW_RESULTS = 3;
 
+/** Always the same list, so that rows with nothing to mark are not drawn again. */
+const NO_WORDS: QueryWord[] = [];
+
 export interface LawFindings {
   /** What has every word, the best first. */
   entries: LawEntry[];
@@ -59,11 +62,13 @@ export function createLawSearch(library: LawLibrary, guideName: string): LawSear
       matches.filter(match => match.isComplete === isComplete).map(match => match.entry);
     const complete = entriesThat(true);
     const isCitation = words.every(isNumber);
+    // A letter or two would mark nearly every word.
+    const marked = words.filter(word => word.typed.length > 2 || isNumber(word));
     const isEnough = complete.length >= (isCitation ? 1 : FEW_RESULTS);
     return {
       entries: complete,
       nearest: isEnough ? [] : entriesThat(false).slice(0, NEAREST_SHOWN),
-      words,
+      words: marked.length > 0 ? marked : NO_WORDS,
     };
   };
 }

@@ -6,7 +6,7 @@ import { Options } from '../../components/question/Options';
 import { QuestionCard } from '../../components/question/QuestionCard';
 import { StreakDots } from '../../components/question/StreakDots';
 import type { FullQuestion } from '../../domain/bank/question';
-import { rightTextOf, wordingOf } from '../../domain/bank/wording';
+import { wordingOf } from '../../domain/bank/wording';
 import { currentIdOf, toNextBlank, wordingIn, type Attempt } from '../../domain/quiz/attempt';
 import { optionsInAttempt } from '../../domain/quiz/options';
 import { isStudyMode } from '../../domain/quiz/quizRequest';
@@ -78,11 +78,11 @@ export function QuizQuestion({ question }: { question: FullQuestion }): ReactEle
           <View key={id} ref={verdictRef} onLayout={showVerdict} style={layout.stack}>
             <Explanation
               question={question}
-              wording={wording}
               verdict={
                 <Verdict
                   answer={revealed}
-                  rightText={rightTextOf(wordingOf(question, wording))}
+                  question={question}
+                  wording={wording}
                   repeatsRight={isRightHidden}
                 />
               }

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
+import { LawToday, type AnswerProps } from '../../components/question/LawToday';
 import { StreakDots } from '../../components/question/StreakDots';
 import { WrongPick } from '../../components/question/WrongPick';
 import { Aside } from '../../components/ui/Aside';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
+import { rightTextOf, wordingOf } from '../../domain/bank/wording';
 import {
   leavesInMistakes,
   STREAK_AFTER,
@@ -19,9 +21,8 @@ import { useTexts } from '../../i18n/texts';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/tokens';
 
-interface Props {
+interface Props extends AnswerProps {
   answer: Answer;
-  rightText: string;
   repeatsRight: boolean;
 }
 
@@ -32,7 +33,8 @@ function useEffectOf({ questionId, effect }: Answer): StreakEffect {
 }
 
 /** Says what an answer did, to the eye and to a screen reader. */
-export function Verdict({ answer, rightText, repeatsRight }: Props): ReactElement {
+export function Verdict({ question, wording, answer, repeatsRight }: Props): ReactElement {
+  const rightText = rightTextOf(wordingOf(question, wording));
   const { t } = useTexts();
   const effect = useEffectOf(answer);
   const streak = STREAK_AFTER[effect];
@@ -64,6 +66,7 @@ export function Verdict({ answer, rightText, repeatsRight }: Props): ReactElemen
           {rightText}
         </Aside>
       )}
+      <LawToday question={question} wording={wording} />
       {repeatsRight && !answer.isCorrect && <WrongPick text={answer.chosenText} />}
       {consequence !== null && <Text variant="label">{consequence}</Text>}
     </View>
