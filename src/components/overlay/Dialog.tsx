@@ -13,43 +13,48 @@ interface Props {
   icon: IconName;
   title: string;
   onDismiss(): void;
+  /** They stay in sight while a long message scrolls. */
+  buttons: ReactNode;
   children: ReactNode;
 }
 
-export function Dialog({ icon, title, onDismiss, children }: Props): ReactElement {
+export function Dialog({ icon, title, onDismiss, buttons, children }: Props): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   // A keyboard that was open before the dialog would cover its buttons.
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Scrim holds="dialog" title={title} onDismiss={onDismiss}>
-      <ScrollView
-        testID="dialog"
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        style={[styles.dialog, { marginBottom: bottom + space.md }]}
-        contentContainerStyle={styles.content}
-      >
-        <View style={styles.icon}>
-          <Disc icon={icon} />
-        </View>
-        <Text role="heading" variant="heading" style={layout.centredText}>
-          {title}
-        </Text>
-        {children}
-      </ScrollView>
+      <View testID="dialog" style={[styles.dialog, { marginBottom: bottom + space.md }]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          tabIndex={0}
+          contentContainerStyle={styles.content}
+        >
+          <View style={styles.icon}>
+            <Disc icon={icon} />
+          </View>
+          <Text role="heading" variant="heading" style={layout.centredText}>
+            {title}
+          </Text>
+          {children}
+        </ScrollView>
+        {buttons}
+      </View>
     </Scrim>
   );
 }
 
 const useStyles = themedStyles(({ colors, isCramped }) => ({
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
+    gap: space.md,
+    padding: isCramped ? space.gap : space.lg,
     width: '90%',
     maxWidth: 400,
     borderRadius: radius.xl,
     backgroundColor: colors.card,
   },
-  content: { padding: isCramped ? space.gap : space.lg, gap: space.md },
-  icon: { alignItems: 'center' },
+  content: { gap: space.md },
+  icon: { alignItems: 'center', display: isCramped ? 'none' : 'flex' },
 }));

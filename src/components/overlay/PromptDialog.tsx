@@ -39,15 +39,21 @@ export function PromptDialog({
     );
   });
   return (
-    <Dialog icon={icon} title={title} onDismiss={() => choose('dismiss')}>
+    <Dialog
+      icon={icon}
+      title={title}
+      onDismiss={() => choose('dismiss')}
+      buttons={
+        buttons.length > 2 ? (
+          <View style={styles.column}>{buttons.reverse()}</View>
+        ) : (
+          <ButtonRow>{buttons}</ButtonRow>
+        )
+      }
+    >
       <Text color="muted" style={layout.centredText}>
         {message}
       </Text>
-      {buttons.length > 2 ? (
-        <View style={styles.column}>{buttons.reverse()}</View>
-      ) : (
-        <ButtonRow>{buttons}</ButtonRow>
-      )}
     </Dialog>
   );
 }

@@ -13,19 +13,25 @@ export function UpdateDialog(): ReactElement {
   const { kind = 'checking', share = null } = useStore(update, state => state.step) ?? {};
   const title = t(`update.steps.${kind}`);
   return (
-    <Dialog icon="update" title={title} onDismiss={update.cancel}>
+    <Dialog
+      icon="update"
+      title={title}
+      onDismiss={update.cancel}
+      buttons={
+        <Button
+          testID="cancel-update"
+          kind="secondary"
+          label={t('common.cancel')}
+          disabled={kind === 'installing'}
+          onPress={update.cancel}
+        />
+      }
+    >
       {share === null ? (
         <Wheel label={title} />
       ) : (
         <ProgressBar label={title} share={share} color="success" />
       )}
-      <Button
-        testID="cancel-update"
-        kind="secondary"
-        label={t('common.cancel')}
-        disabled={kind === 'installing'}
-        onPress={update.cancel}
-      />
     </Dialog>
   );
 }
