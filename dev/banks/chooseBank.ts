@@ -2,7 +2,7 @@ import real from '../../src/assets/bank.json';
 import type { BankFile } from '../../src/domain/bank/schema';
 import { generateLargeBank } from './large';
 
-export interface PreviewBank {
+interface PreviewBank {
   version: number;
   read(): BankFile;
 }

@@ -5,7 +5,7 @@ import { hasTable } from './migrations';
 import { PIECE_BYTES, pieceStarts, uploadInPieces } from './pieces';
 import type { Queryable } from './pool';
 
-export interface PublishedBank {
+interface PublishedBank {
   header: BankHeader;
   checksum: string;
   size: number;

@@ -1,4 +1,4 @@
-export type FailureArea = 'launch' | 'render' | 'storage' | 'update';
+type FailureArea = 'launch' | 'render' | 'storage' | 'update';
 
 export interface CrashReporter {
   /** Never throws and never blocks. */

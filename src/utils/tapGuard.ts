@@ -1,7 +1,7 @@
 const DOUBLE_TAP_MS = 250;
 const FINGERTIP = 32;
 
-export interface Point {
+interface Point {
   pageX: number;
   pageY: number;
 }

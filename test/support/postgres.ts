@@ -8,12 +8,12 @@ import { runOnBank, startScript, type ScriptResult, type Variables } from './scr
 
 const LINUX_SOCKETS = '/var/run/postgresql';
 
-export interface TestDatabase {
+interface TestDatabase {
   url: string;
   drop(): Promise<void>;
 }
 
-export interface BankServer {
+interface BankServer {
   url: string;
   /** Sends SIGTERM and waits for the process to end. */
   stop(): Promise<ScriptResult>;

@@ -4,7 +4,7 @@ import type { Bank } from '../../src/domain/bank/schema';
 /** Few, because nearly every link leads to the same site. */
 const REQUESTS_AT_ONCE = 4;
 
-export interface Link {
+interface Link {
   url: string;
   usedBy: string[];
 }

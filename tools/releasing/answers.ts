@@ -8,7 +8,7 @@ interface Answers {
 }
 
 /** A wording whose right option now reads differently. */
-export interface ChangedAnswer extends Change<Answers> {
+interface ChangedAnswer extends Change<Answers> {
   kind: 'answer' | 'exam answer';
 }
 

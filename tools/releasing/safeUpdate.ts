@@ -7,7 +7,7 @@ import type { ReleaseBank, ReleaseQuestion } from './releaseRules';
 
 const MASS_RETIREMENT_SHARE = 1 / 4;
 
-export interface History {
+interface History {
   latest: ReleaseBank;
   /** The versions before it, newest first. They are read only as far as needed. */
   earlier: Iterable<ReleaseBank> | AsyncIterable<ReleaseBank>;

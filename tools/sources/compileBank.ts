@@ -15,7 +15,7 @@ import { settingsSource } from './sourceSchema';
 const MEANT_AS_SOURCE = /\.ya?ml|^(glossary|guide|tickets)(\.|$)/i;
 
 /** A bank with what only its sources tell. */
-export interface SourceBank extends Bank {
+interface SourceBank extends Bank {
   questions: SourceQuestion[];
   tickets: Importable<Ticket>[];
 }

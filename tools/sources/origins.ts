@@ -26,7 +26,7 @@ const TARGETS: Record<PropertyKey, string> = {
 };
 
 /** Where each part of a bank was read from. */
-export interface Origins {
+interface Origins {
   settings: Source;
   collections: Record<PropertyKey, Sourced<unknown>[]>;
   images: Map<PropertyKey, Image>;

@@ -16,7 +16,7 @@ interface Fault {
   cause: string;
 }
 
-export type ParsedYaml =
+type ParsedYaml =
   | { kind: 'parsed'; value: unknown; lineOf(path: Path): number | undefined }
   | { kind: 'malformed'; faults: Fault[] };
 

@@ -8,7 +8,7 @@ import { Source, type Sourced } from './source';
 import { listSource } from './sourceSchema';
 
 /** Files by their names without folder or extension. */
-export type FilesByStem = Map<string, string>;
+type FilesByStem = Map<string, string>;
 
 /**
  * The folder of a bank's sources, whose files go by their paths from it. It collects problems, so

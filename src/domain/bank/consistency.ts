@@ -81,7 +81,7 @@ function provisionFaults({ provisions }: Bank): Inconsistency[] {
 }
 
 /** The questions that an exam of the category draws on. */
-export function examPool({ topics, questions }: Bank, categoryId: string): Question[] {
+function examPool({ topics, questions }: Bank, categoryId: string): Question[] {
   const extraTopics = new Set(topics.filter(topic => topic.extra).map(topic => topic.id));
   return questions.filter(
     question =>

@@ -5,7 +5,7 @@ export interface Change<Item> {
   after: Item;
 }
 
-export interface Diff<Item> {
+interface Diff<Item> {
   added: Item[];
   changed: Change<Item>[];
   removed: Item[];

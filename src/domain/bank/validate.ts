@@ -4,14 +4,14 @@ import { fieldOf } from './fieldOf';
 import { BANK_FORMAT } from './limits';
 import { bankSchema, type Bank } from './schema';
 
-export interface BankProblem {
+interface BankProblem {
   path: PropertyKey[];
   /** The path for people, with ids for indexes: `questions["use-report"].options`. */
   place: string;
   cause: string;
 }
 
-export type BankVerdict =
+type BankVerdict =
   | { kind: 'valid'; bank: Bank }
   | { kind: 'invalid'; problems: BankProblem[] }
   | { kind: 'newerFormat' };

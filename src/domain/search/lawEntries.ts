@@ -3,7 +3,7 @@ import { shortTitleOf, type LawLibrary, type ProvisionInDoc } from '../law/law';
 import { citedSteps, type CitationStep } from './citation';
 import { fold } from './words';
 
-export type LawItem =
+type LawItem =
   | { kind: 'provision'; provision: ProvisionInDoc }
   | { kind: 'document'; doc: LawDoc }
   | { kind: 'term'; term: Term }

@@ -12,7 +12,7 @@ const FEW_RESULTS = 3;
 /** Always the same list, so that rows with nothing to mark are not drawn again. */
 const NO_WORDS: QueryWord[] = [];
 
-export interface LawFindings {
+interface LawFindings {
   /** What has every word, the best first. */
   entries: LawEntry[];
   /** What has only some. */

@@ -5,7 +5,7 @@ import { useTexts } from '../../i18n/texts';
 
 const STATES = ['new', 'missed', 'noted'] as const;
 
-export type TopicFilter = 'all' | 'archived' | `topic-${string}`;
+type TopicFilter = 'all' | 'archived' | `topic-${string}`;
 
 export interface Filter {
   topic: TopicFilter;

@@ -9,7 +9,7 @@ interface PercentAxis {
   height: number;
   maxValue: number;
   noOfSections: number;
-  yAxisLabelTexts: string[];
+  yAxisLabelSuffix: string;
   yAxisLabelWidth: number;
   yAxisThickness: number;
   yAxisTextStyle: TextStyle;
@@ -31,7 +31,7 @@ export function usePercentAxis(): PercentAxis {
     height: 140,
     maxValue: 100,
     noOfSections: 2,
-    yAxisLabelTexts: ['0%', '50%', '100%'],
+    yAxisLabelSuffix: '%',
     yAxisLabelWidth: LABEL_WIDTH,
     yAxisThickness: 0,
     yAxisTextStyle: labelStyle,

@@ -27,7 +27,7 @@ const CONTENT_TABLES = Object.entries(SUBJECTS_OF)
   .filter(([table, subjects]) => subjects.includes('bank') && table !== 'bankVersions')
   .map(([table]) => table);
 
-export type Loss = keyof typeof USER_TABLES | 'archive' | 'pausedQuiz';
+type Loss = keyof typeof USER_TABLES | 'archive' | 'pausedQuiz';
 
 export interface RepairReport {
   /** What could not be saved, in whole or in part. */

@@ -52,7 +52,7 @@ function doubtsAboutRepeat(first: Reading, { item, words }: Reading): string[] {
   ].filter(doubt => doubt !== false);
 }
 
-export interface MergedList {
+interface MergedList {
   items: Item[];
   tickets: Ticket[];
   /** Such as "4.2 = 1.7". */
