@@ -27,6 +27,8 @@ const phoneProject = platform => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // The server's suites mostly wait, so every core gets a worker.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'unit',
