@@ -75,6 +75,7 @@ test("statistics name their category, leave out an exam's blanks, and start a st
   await expect(app.id(/^figure-/)).toHaveText(['2', '0%', '3']);
   await expect(app.text('Pass rate: 0 of 1 exams')).toBeVisible();
   await expect(app.id('exam-chart').locator('circle')).toBeInViewport({ ratio: 1 });
+  await expect(app.id('exam-chart')).toHaveText('100%50%0%');
   await app.tap('accuracy-shotguns');
   await expect(app.id('question-text')).toHaveText('Text of s1?');
 });

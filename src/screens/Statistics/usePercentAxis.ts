@@ -10,6 +10,7 @@ interface PercentAxis {
   maxValue: number;
   noOfSections: number;
   yAxisLabelSuffix: string;
+  showFractionalValues: boolean;
   yAxisLabelWidth: number;
   yAxisThickness: number;
   yAxisTextStyle: TextStyle;
@@ -32,6 +33,7 @@ export function usePercentAxis(): PercentAxis {
     maxValue: 100,
     noOfSections: 2,
     yAxisLabelSuffix: '%',
+    showFractionalValues: false,
     yAxisLabelWidth: LABEL_WIDTH,
     yAxisThickness: 0,
     yAxisTextStyle: labelStyle,
