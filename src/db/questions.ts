@@ -7,7 +7,7 @@ import { fromJson, queryIds, type Row } from './sql';
 /** Holds for a question `q` that a category offers today. It takes the category's id. */
 export const IS_OFFERED = 'q.retired = 0 AND (q.categoryId IS NULL OR q.categoryId = ?)';
 
-export const LISTED_COLUMNS = `q.id, q.topicId, q.number, q.label, q.text`;
+export const LISTED_COLUMNS = 'q.id, q.topicId, q.number, q.label, q.text';
 
 export function toWorded(row: Row<Worded>): Worded {
   return {

@@ -35,12 +35,11 @@ async function restoreQuiz(
   reporter: CrashReporter,
 ): Promise<void> {
   const report = (error: unknown): void => reporter.report(error, 'storage');
-  quiz.subscribe((state, previous) => {
+  let marked = settings.getState().resumeAttemptId;
+  quiz.subscribe(state => {
     const attemptId = attemptInProgress(state)?.id ?? null;
-    const marked = previous.attempt
-      ? attemptInProgress(previous)?.id
-      : settings.getState().resumeAttemptId;
     if (attemptId !== marked) {
+      marked = attemptId;
       settings.save('resumeAttemptId', attemptId).catch(report);
     }
   });

@@ -1,3 +1,4 @@
+import { idsOf } from '../lists';
 import type { Bank, Question, Wording } from './schema';
 
 export interface Inconsistency {
@@ -29,7 +30,7 @@ function duplicates(values: unknown[], pathOf: (index: number) => PropertyKey[])
 }
 
 function duplicateIds(bank: Bank, collection: Collection): Inconsistency[] {
-  const ids = bank[collection].map(({ id }) => id);
+  const ids = idsOf(bank[collection]);
   return duplicates(ids, index => [collection, index, 'id']);
 }
 
@@ -40,7 +41,7 @@ function deadReferences<From extends Collection | 'guide'>(
   field: keyof Bank[From][number],
   to: Collection,
 ): Inconsistency[] {
-  const known = new Set<unknown>([null, ...bank[to].map(({ id }) => id)]);
+  const known = new Set<unknown>([null, ...idsOf(bank[to])]);
   const where = to === 'glossary' ? 'in the glossary' : `among the ${to}`;
   const check = (value: unknown, path: PropertyKey[]): Inconsistency[] =>
     Array.isArray(value)
@@ -82,7 +83,7 @@ function provisionFaults({ provisions }: Bank): Inconsistency[] {
 
 /** The questions that an exam of the category draws on. */
 function examPool({ topics, questions }: Bank, categoryId: string): Question[] {
-  const extraTopics = new Set(topics.filter(topic => topic.extra).map(topic => topic.id));
+  const extraTopics = new Set(idsOf(topics.filter(topic => topic.extra)));
   return questions.filter(
     question =>
       !extraTopics.has(question.topicId) && (question.categoryId ?? categoryId) === categoryId,
@@ -111,8 +112,8 @@ function examFaults(bank: Bank): Inconsistency[] {
 
 function ticketFaults(bank: Bank): Inconsistency[] {
   const { tickets, examQuestionCount: count } = bank;
-  const known = new Set(bank.questions.map(({ id }) => id));
-  const allowed = new Set(ticketPool(bank).map(({ id }) => id));
+  const known = new Set(idsOf(bank.questions));
+  const allowed = new Set(idsOf(ticketPool(bank)));
   const whyNot = (id: string): string =>
     known.has(id)
       ? `"${id}" is not in every category's exam pool`

@@ -9,6 +9,10 @@ export function wordingOf(question: Worded, kind: WordingKind): Wording {
   return (kind === 'exam' && question.examWording) || question;
 }
 
+export function wordingsOf(question: Worded): Wording[] {
+  return question.examWording ? [question, question.examWording] : [question];
+}
+
 export function rightTextOf({ options, correctIndex }: Wording): string {
   return options[correctIndex] ?? '';
 }

@@ -1,13 +1,12 @@
 import { labelOf, type ListedQuestion } from '../bank/question';
 import type { Question } from '../bank/schema';
+import { wordingsOf } from '../bank/wording';
 import { readQuery } from './query';
 import { fold } from './words';
 
 export function searchTextOf(question: Question): string {
-  const wordings = [question, question.examWording].flatMap(wording =>
-    wording ? [wording.text, ...wording.options] : [],
-  );
-  return fold([labelOf(question), ...wordings].join(' '));
+  const texts = wordingsOf(question).flatMap(({ text, options }) => [text, ...options]);
+  return fold([labelOf(question), ...texts].join(' '));
 }
 
 /**

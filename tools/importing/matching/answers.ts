@@ -1,5 +1,5 @@
 import type { Question, Wording } from '../../../src/domain/bank/schema';
-import { rightTextOf } from '../../../src/domain/bank/wording';
+import { rightTextOf, wordingsOf } from '../../../src/domain/bank/wording';
 import { areAlike } from '../../characters';
 import { tally } from '../tally';
 import { isFigure, likeness, rootsOf, termsOf, vectorOf, type Vector } from './terms';
@@ -52,8 +52,7 @@ export function keysAnotherOption(one: Wording, other: Wording): boolean {
 
 /** Where the law has changed the answer, the exam wording may key the former one. */
 export function wordingsOfToday(question: Question): Wording[] {
-  const { examWording, formerAnswer } = question;
-  return examWording && !formerAnswer ? [question, examWording] : [question];
+  return question.formerAnswer ? [question] : wordingsOf(question);
 }
 
 /** Whether an item's answer plainly goes against that of these wordings. */

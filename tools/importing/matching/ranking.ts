@@ -1,7 +1,7 @@
 // TF-IDF cosines rather than a search library's BM25, whose scores have no scale on which to say
 // that an item matches nothing.
 import type { Question, Wording } from '../../../src/domain/bank/schema';
-import { wordingOf } from '../../../src/domain/bank/wording';
+import { wordingOf, wordingsOf } from '../../../src/domain/bank/wording';
 import { isSameWording } from '../list';
 import { tally } from '../tally';
 import { likeness, termsOf, vectorOf, type Vector } from './terms';
@@ -29,13 +29,10 @@ export function rankerOf(
   questions: Question[],
   weightOf: (question: Question) => number,
 ): (item: Wording) => Candidate[] {
-  const ours = questions.map(question => {
-    const { examWording, explanation } = question;
-    return {
-      question,
-      parts: partsOf(examWording ? [question, examWording] : [question], explanation),
-    };
-  });
+  const ours = questions.map(question => ({
+    question,
+    parts: partsOf(wordingsOf(question), question.explanation),
+  }));
   const counts = tally(ours.flatMap(({ parts }) => [...new Set(parts.whole)]));
   const rarityOf = (term: string): number => Math.log(1 + ours.length / (counts.get(term) ?? 1));
 
